@@ -1,26 +1,26 @@
-import { BackpackIcon } from "phosphor-react-native/src/icons/Backpack";
 import { BinocularsIcon } from "phosphor-react-native/src/icons/Binoculars";
+import { CactusIcon } from "phosphor-react-native/src/icons/Cactus";
 import { ClockCounterClockwiseIcon } from "phosphor-react-native/src/icons/ClockCounterClockwise";
 import { CloudLightningIcon } from "phosphor-react-native/src/icons/CloudLightning";
 import { CloudRainIcon } from "phosphor-react-native/src/icons/CloudRain";
 import { ExclamationMarkIcon } from "phosphor-react-native/src/icons/ExclamationMark";
+import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { EyeClosedIcon } from "phosphor-react-native/src/icons/EyeClosed";
-import { EyesIcon } from "phosphor-react-native/src/icons/Eyes";
 import { FireIcon } from "phosphor-react-native/src/icons/Fire";
-import { FlowerIcon } from "phosphor-react-native/src/icons/Flower";
 import { FlowerTulipIcon } from "phosphor-react-native/src/icons/FlowerTulip";
 import { GiftIcon } from "phosphor-react-native/src/icons/Gift";
 import { HandHeartIcon } from "phosphor-react-native/src/icons/HandHeart";
 import { HandPalmIcon } from "phosphor-react-native/src/icons/HandPalm";
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
 import { HeartBreakIcon } from "phosphor-react-native/src/icons/HeartBreak";
+import { HeartHalfIcon } from "phosphor-react-native/src/icons/HeartHalf";
+import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { MedalIcon } from "phosphor-react-native/src/icons/Medal";
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars";
-import { RulerIcon } from "phosphor-react-native/src/icons/Ruler";
-import { SailboatIcon } from "phosphor-react-native/src/icons/Sailboat";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { ShootingStarIcon } from "phosphor-react-native/src/icons/ShootingStar";
+import { StarHalfIcon } from "phosphor-react-native/src/icons/StarHalf";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
 
 import type { CardGroupDefinition } from "@/content/card";
@@ -43,7 +43,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "Something I care about feels at risk.",
           es: "Siento que algo que me importa corre peligro.",
-          it: "Sento in pericolo qualcosa a cui tengo.",
+          it: "Sento che qualcosa a cui tengo è in pericolo.",
         },
         keywords: {
           en: "afraid scared frightened terrified panic threatened unsafe",
@@ -53,7 +53,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-helplessness",
-        glyph: SailboatIcon,
+        glyph: LifebuoyIcon,
         label: { en: "Helplessness", es: "Impotencia", it: "Impotenza" },
         description: {
           en: "This matters to me, and it may be out of my hands.",
@@ -83,7 +83,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-jealousy",
-        glyph: EyesIcon,
+        glyph: EyeIcon,
         label: { en: "Jealousy", es: "Celos", it: "Gelosia" },
         description: {
           en: "I’m afraid of losing my place in someone’s life.",
@@ -129,8 +129,8 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
         label: { en: "Hurt", es: "Dolor", it: "Dolore" },
         description: {
           en: "I needed care, and what happened stung.",
-          es: "Necesitaba cuidado y lo que pasó me lastimó.",
-          it: "Avevo bisogno di cura e qualcosa mi ha fatto male.",
+          es: "Necesitaba cariño y lo que pasó me lastimó.",
+          it: "Avevo bisogno di affetto e qualcosa mi ha fatto male.",
         },
         keywords: {
           en: "wounded heartbroken pain betrayed rejected ignored abandoned dismissed",
@@ -140,7 +140,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-grief",
-        glyph: FlowerIcon,
+        glyph: HeartHalfIcon,
         label: { en: "Grief", es: "Duelo", it: "Lutto" },
         description: {
           en: "I still love someone or something that is gone.",
@@ -159,13 +159,13 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
         label: { en: "Longing", es: "Añoranza", it: "Nostalgia" },
         description: {
           en: "I’m drawn to a person, place or time I can’t reach.",
-          es: "Quisiera tener cerca a alguien, un lugar o una época.",
-          it: "Vorrei avere vicino una persona, un luogo, un tempo.",
+          es: "Me hace falta una persona, un lugar o una época.",
+          it: "Mi manca una persona, un luogo o un tempo lontano.",
         },
         keywords: {
           en: "yearning missing nostalgia homesick lonely wistful",
           es: "nostalgia extrañar extraño echar de menos anhelo soledad",
-          it: "mancanza manca desiderio struggimento solitudine",
+          it: "mancanza desiderio struggimento solitudine",
         },
       },
     ],
@@ -177,7 +177,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     question: {
       en: "What matters so much to me that I want to stand up for it?",
       es: "¿Qué me importa tanto como para querer defenderlo?",
-      it: "A che cosa tengo così tanto da volerla difendere?",
+      it: "Che cosa mi sta a cuore e voglio difendere?",
     },
     cards: [
       {
@@ -186,7 +186,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
         label: { en: "Anger", es: "Rabia", it: "Rabbia" },
         description: {
           en: "A line that matters to me was crossed.",
-          es: "Se cruzó un límite que es importante para mí.",
+          es: "No se respetó un límite importante para mí.",
           it: "È stato superato un limite che per me conta.",
         },
         keywords: {
@@ -197,7 +197,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-resentment",
-        glyph: BackpackIcon,
+        glyph: CactusIcon,
         label: { en: "Resentment", es: "Rencor", it: "Risentimento" },
         description: {
           en: "I’m still carrying a wrong that was never put right.",
@@ -248,7 +248,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     name: { en: "Shame", es: "Vergüenza", it: "Vergogna" },
     question: {
       en: "What would I say to someone I love if they felt this?",
-      es: "¿Qué le diría a alguien que quiero si sintiera esto?",
+      es: "¿Qué le diría a un ser querido que se sintiera así?",
       it: "Che cosa direi a una persona cara, se provasse questo?",
     },
     cards: [
@@ -272,9 +272,9 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
         glyph: ScalesIcon,
         label: { en: "Guilt", es: "Culpa", it: "Senso di colpa" },
         description: {
-          en: "I feel I may have let down someone, or my own values.",
+          en: "I may have hurt someone or gone against my values.",
           es: "Siento que quizá le fallé a alguien o a mis valores.",
-          it: "Temo di aver fatto un torto a qualcuno o ai miei valori.",
+          it: "Temo di aver ferito qualcuno o tradito i miei valori.",
         },
         keywords: {
           en: "guilty remorse sorry fault blamed responsible",
@@ -284,17 +284,17 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-inadequacy",
-        glyph: RulerIcon,
-        label: { en: "Inadequacy", es: "Inferioridad", it: "Inferiorità" },
+        glyph: StarHalfIcon,
+        label: { en: "Inadequacy", es: "Inferioridad", it: "Inadeguatezza" },
         description: {
-          en: "I’m measuring myself and fear I’m not enough.",
+          en: "I ask a lot of myself and fear I’m not enough.",
           es: "Me exijo mucho y temo no ser suficiente.",
           it: "Pretendo molto da me e temo di non essere abbastanza.",
         },
         keywords: {
           en: "inadequate worthless failure inferior useless impostor criticized criticised",
           es: "insuficiente inútil fracaso fracasado fracasada impostor impostora criticado criticada",
-          it: "inadeguatezza inadeguato inadeguata inferiore fallito fallita incapace criticato criticata",
+          it: "inferiorità inadeguato inadeguata inferiore fallito fallita incapace criticato criticata",
         },
       },
       {
@@ -329,7 +329,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
         glyph: SunIcon,
         label: { en: "Joy", es: "Alegría", it: "Gioia" },
         description: {
-          en: "Something is good for me, and I want to savour it.",
+          en: "Something good is here, and I want to take it in.",
           es: "Algo me hace bien y quiero disfrutarlo.",
           it: "Qualcosa mi fa bene e voglio godermelo.",
         },
@@ -359,9 +359,9 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
         glyph: ExclamationMarkIcon,
         label: { en: "Surprise", es: "Sorpresa", it: "Sorpresa" },
         description: {
-          en: "I didn’t see this coming, and I’m still taking it in.",
+          en: "I didn’t see this coming, and I need a moment.",
           es: "No me lo esperaba y todavía lo estoy asimilando.",
-          it: "Non me l’aspettavo e devo ancora farci l’abitudine.",
+          it: "Non me l’aspettavo e mi serve un momento.",
         },
         keywords: {
           en: "surprised astonished unexpected startled shocked",

@@ -1,5 +1,6 @@
 import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
-import { ArrowsSplitIcon } from "phosphor-react-native/src/icons/ArrowsSplit";
+import { ArrowsLeftRightIcon } from "phosphor-react-native/src/icons/ArrowsLeftRight";
+import { BarricadeIcon } from "phosphor-react-native/src/icons/Barricade";
 import { BatteryChargingIcon } from "phosphor-react-native/src/icons/BatteryCharging";
 import { BatteryLowIcon } from "phosphor-react-native/src/icons/BatteryLow";
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
@@ -16,7 +17,6 @@ import { CompassIcon } from "phosphor-react-native/src/icons/Compass";
 import { ConfettiIcon } from "phosphor-react-native/src/icons/Confetti";
 import { CookingPotIcon } from "phosphor-react-native/src/icons/CookingPot";
 import { CouchIcon } from "phosphor-react-native/src/icons/Couch";
-import { EggIcon } from "phosphor-react-native/src/icons/Egg";
 import { EggCrackIcon } from "phosphor-react-native/src/icons/EggCrack";
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { FlagPennantIcon } from "phosphor-react-native/src/icons/FlagPennant";
@@ -27,23 +27,23 @@ import { HourglassMediumIcon } from "phosphor-react-native/src/icons/HourglassMe
 import { HouseLineIcon } from "phosphor-react-native/src/icons/HouseLine";
 import { LeafIcon } from "phosphor-react-native/src/icons/Leaf";
 import { LightbulbIcon } from "phosphor-react-native/src/icons/Lightbulb";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import { MountainsIcon } from "phosphor-react-native/src/icons/Mountains";
-import { PauseCircleIcon } from "phosphor-react-native/src/icons/PauseCircle";
 import { PinwheelIcon } from "phosphor-react-native/src/icons/Pinwheel";
 import { PuzzlePieceIcon } from "phosphor-react-native/src/icons/PuzzlePiece";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { ShapesIcon } from "phosphor-react-native/src/icons/Shapes";
 import { ShieldIcon } from "phosphor-react-native/src/icons/Shield";
 import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle";
-import { SmileyIcon } from "phosphor-react-native/src/icons/Smiley";
 import { SmileyBlankIcon } from "phosphor-react-native/src/icons/SmileyBlank";
+import { SmileyMehIcon } from "phosphor-react-native/src/icons/SmileyMeh";
+import { SmileyNervousIcon } from "phosphor-react-native/src/icons/SmileyNervous";
 import { SmileySadIcon } from "phosphor-react-native/src/icons/SmileySad";
+import { SpiralIcon } from "phosphor-react-native/src/icons/Spiral";
 import { SunHorizonIcon } from "phosphor-react-native/src/icons/SunHorizon";
-import { TornadoIcon } from "phosphor-react-native/src/icons/Tornado";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
-import { VibrateIcon } from "phosphor-react-native/src/icons/Vibrate";
 import { WallIcon } from "phosphor-react-native/src/icons/Wall";
+import { WaveTriangleIcon } from "phosphor-react-native/src/icons/WaveTriangle";
 import { WavesIcon } from "phosphor-react-native/src/icons/Waves";
 import { WindIcon } from "phosphor-react-native/src/icons/Wind";
 
@@ -56,8 +56,8 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     name: { en: "Tense", es: "Tensión", it: "Tensione" },
     question: {
       en: "What feels most pressing, and what could wait until tomorrow?",
-      es: "¿Qué es lo que más me apremia y qué puede esperar a mañana?",
-      it: "Che cosa mi preme di più, e che cosa può aspettare domani?",
+      es: "¿Qué es lo más urgente y qué puede esperar hasta mañana?",
+      it: "Che cosa è davvero urgente, e che cosa può aspettare fino a domani?",
     },
     cards: [
       {
@@ -77,11 +77,11 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-anxious",
-        glyph: TornadoIcon,
+        glyph: SpiralIcon,
         label: { en: "Anxious", es: "Ansiedad", it: "Ansia" },
         description: {
           en: "An alarm is going off in me, even if I can’t say why.",
-          es: "Tengo una alarma encendida, aunque no sepa por qué.",
+          es: "Algo en mí da la alarma, aunque no sepa por qué.",
           it: "Ho dentro un allarme acceso, anche senza un perché.",
         },
         keywords: {
@@ -127,7 +127,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I’m braced for something and can’t let my guard down.",
           es: "Siento que algo va a pasar y no bajo la guardia.",
-          it: "Mi aspetto qualcosa e non abbasso la guardia.",
+          it: "Temo che succeda qualcosa e non abbasso la guardia.",
         },
         keywords: {
           en: "jumpy tense wary alert suspicious threatened unsafe watched",
@@ -137,11 +137,11 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-insecure",
-        glyph: EggCrackIcon,
+        glyph: SmileyNervousIcon,
         label: { en: "Insecure", es: "Inseguridad", it: "Insicurezza" },
         description: {
           en: "I doubt myself and wonder what others think of me.",
-          es: "Dudo de mí y me importa mucho lo que piensen.",
+          es: "Dudo de mí y me preocupa el qué dirán.",
           it: "Dubito di me e temo il giudizio degli altri.",
         },
         keywords: {
@@ -156,7 +156,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         label: { en: "Restless", es: "Inquietud", it: "Agitazione" },
         description: {
           en: "I can’t settle, inside or out.",
-          es: "No encuentro postura ni consigo parar.",
+          es: "No logro parar, ni por dentro ni por fuera.",
           it: "Non trovo pace, né dentro né fuori.",
         },
         keywords: {
@@ -167,11 +167,11 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-trapped",
-        glyph: LockSimpleIcon,
-        label: { en: "Trapped", es: "Sin margen", it: "In trappola" },
+        glyph: LockKeyIcon,
+        label: { en: "Trapped", es: "Sin opciones", it: "In trappola" },
         description: {
           en: "I feel I have no choice and no room to move.",
-          es: "Siento que no puedo elegir ni moverme de donde estoy.",
+          es: "Siento que no puedo elegir ni tengo hacia dónde ir.",
           it: "Sento di non avere scelta né spazio per muovermi.",
         },
         keywords: {
@@ -185,7 +185,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
   {
     id: "low",
     hue: "aqua",
-    name: { en: "Low", es: "Desánimo", it: "Giù di tono" },
+    name: { en: "Low", es: "Desánimo", it: "Abbattimento" },
     question: {
       en: "What have I been carrying, and who could know about it?",
       es: "¿Qué vengo cargando y a quién se lo podría contar?",
@@ -198,7 +198,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         label: { en: "Drained", es: "Agotamiento", it: "Sfinimento" },
         description: {
           en: "I have given all the energy I had.",
-          es: "Ya no me quedan fuerzas para nada más.",
+          es: "Ya di toda la energía que tenía.",
           it: "Ho dato tutte le energie che avevo.",
         },
         keywords: {
@@ -214,7 +214,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I miss feeling close to someone.",
           es: "Me hace falta sentir a alguien cerca.",
-          it: "Mi manca sentire qualcuno vicino.",
+          it: "Mi manca la vicinanza di qualcuno.",
         },
         keywords: {
           en: "loneliness alone isolated ignored abandoned forgotten unloved unseen invisible",
@@ -227,7 +227,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         glyph: CloudRainIcon,
         label: { en: "Down", es: "Bajón", it: "Giù di morale" },
         description: {
-          en: "My mood is heavy and the day has lost its colour.",
+          en: "My mood is heavy and the day has lost its light.",
           es: "Tengo el ánimo por el suelo y lo veo todo gris.",
           it: "Ho l’umore a terra e vedo tutto grigio.",
         },
@@ -254,7 +254,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-fragile",
-        glyph: EggIcon,
+        glyph: EggCrackIcon,
         label: { en: "Fragile", es: "Fragilidad", it: "Fragilità" },
         description: {
           en: "Even a small thing could bring me to tears.",
@@ -304,7 +304,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "Something is missing in me and nothing quite fills it.",
           es: "Me falta algo y nada termina de llenarme.",
-          it: "Mi manca qualcosa e niente riesce a colmarlo.",
+          it: "Mi manca qualcosa dentro e niente mi riempie.",
         },
         keywords: {
           en: "emptiness hollow unfulfilled meaningless pointless",
@@ -320,7 +320,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     name: { en: "Irritated", es: "Irritación", it: "Irritazione" },
     question: {
       en: "What was the last straw, and what came before it?",
-      es: "¿Qué fue lo que me colmó la paciencia y qué había antes?",
+      es: "¿Qué me hizo perder la paciencia y qué venía aguantando?",
       it: "Qual è stata l’ultima goccia, e che cosa c’era prima?",
     },
     cards: [
@@ -372,11 +372,11 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       {
         id: "feeling-boiling-over",
         glyph: CookingPotIcon,
-        label: { en: "Boiling over", es: "Por estallar", it: "Sto per esplodere" },
+        label: { en: "Boiling over", es: "A punto de estallar", it: "Sto per esplodere" },
         description: {
-          en: "I’m close to saying something I can’t take back.",
-          es: "Me falta poco para decir algo que luego lamente.",
-          it: "Manca poco che dica qualcosa di cui pentirmi.",
+          en: "I’m close to saying something I’ll regret.",
+          es: "Me falta poco para decir algo que voy a lamentar.",
+          it: "Rischio di dire qualcosa di cui poi mi pentirò.",
         },
         keywords: {
           en: "angry anger mad furious fuming livid rage explode",
@@ -473,7 +473,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-stuck",
-        glyph: PauseCircleIcon,
+        glyph: BarricadeIcon,
         label: { en: "Stuck", es: "Bloqueo", it: "In stallo" },
         description: {
           en: "I want to move on but can’t find the next step.",
@@ -491,19 +491,19 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         glyph: SmileyBlankIcon,
         label: { en: "Numb", es: "Desconexión", it: "Distacco" },
         description: {
-          en: "I know I might feel something, but it doesn’t reach me.",
+          en: "I’m on autopilot and can hardly feel anything.",
           es: "Voy en piloto automático y casi no siento nada.",
           it: "Vado avanti in automatico e non sento quasi niente.",
         },
         keywords: {
-          en: "nothing detached disconnected distant shut down autopilot unreal",
+          en: "nothing detached disconnected distant shut down unreal",
           es: "desconectado desconectada anestesiado anestesiada distante indiferente ausente apagado apagada",
           it: "distaccato distaccata spento spenta anestetizzato anestetizzata distante indifferente assente",
         },
       },
       {
         id: "feeling-torn",
-        glyph: ArrowsSplitIcon,
+        glyph: ArrowsLeftRightIcon,
         label: { en: "Torn", es: "Indecisión", it: "Indecisione" },
         description: {
           en: "Part of me wants one thing, and part wants another.",
@@ -518,12 +518,12 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-shaken",
-        glyph: VibrateIcon,
+        glyph: WaveTriangleIcon,
         label: { en: "Shaken", es: "Conmoción", it: "Turbamento" },
         description: {
           en: "Something happened and I haven’t caught up with it yet.",
           es: "Pasó algo y todavía no lo asimilo.",
-          it: "È successo qualcosa e devo ancora rendermene conto.",
+          it: "È successo qualcosa e devo ancora riprendermi.",
         },
         keywords: {
           en: "shocked stunned rattled upset thrown blindsided",
@@ -538,7 +538,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I’m among people, but I don’t feel part of it.",
           es: "Estoy con gente, pero siento que no encajo.",
-          it: "Sono in mezzo agli altri, ma non mi sento parte del gruppo.",
+          it: "Sono tra la gente, ma sento di non c’entrare niente.",
         },
         keywords: {
           en: "awkward uncomfortable outsider excluded left rejected unwanted different",
@@ -584,7 +584,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     name: { en: "At ease", es: "Calma", it: "Serenità" },
     question: {
       en: "What is helping me feel this way, and how can I come back to it?",
-      es: "¿Qué me ayuda a estar así y cómo puedo volver a ello?",
+      es: "¿Qué me ayuda a estar así y cómo puedo repetirlo?",
       it: "Che cosa mi aiuta a stare così, e come posso ritrovarlo?",
     },
     cards: [
@@ -620,11 +620,11 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-okay",
-        glyph: SmileyIcon,
+        glyph: SmileyMehIcon,
         label: { en: "Okay", es: "Ni bien ni mal", it: "Così così" },
         description: {
           en: "I’m neither up nor down, and that’s fine.",
-          es: "Hoy voy más o menos como siempre.",
+          es: "Estoy más o menos, sin grandes altibajos.",
           it: "Non sto né bene né male, ed è già qualcosa.",
         },
         keywords: {
@@ -681,7 +681,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       {
         id: "feeling-rested",
         glyph: BedIcon,
-        label: { en: "Rested", es: "Descanso", it: "In forze" },
+        label: { en: "Rested", es: "Energía renovada", it: "In forze" },
         description: {
           en: "I have had time to get my strength back.",
           es: "Pude parar y recuperar fuerzas.",
@@ -689,7 +689,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         },
         keywords: {
           en: "refreshed recharged restored recovered slept",
-          es: "descansado descansada renovado renovada recuperado recuperada",
+          es: "descanso descansado descansada renovado recuperado recuperada",
           it: "riposato riposata rigenerato rigenerata ristorato ristorata",
         },
       },
@@ -713,7 +713,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
   {
     id: "alive",
     hue: "gold",
-    name: { en: "Alive", es: "Vitalidad", it: "Vitalità" },
+    name: { en: "Alive", es: "Energía", it: "Vitalità" },
     question: {
       en: "Where would I like this energy to go?",
       es: "¿A qué me gustaría dedicar esta energía?",
@@ -768,7 +768,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       {
         id: "feeling-full-of-energy",
         glyph: BatteryChargingIcon,
-        label: { en: "Full of energy", es: "Con energía", it: "Energia" },
+        label: { en: "Full of energy", es: "Vitalidad", it: "Energia" },
         description: {
           en: "I’m wide awake and ready to get moving.",
           es: "El cuerpo me pide ponerme en marcha.",
@@ -776,7 +776,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
         },
         keywords: {
           en: "energized energised energetic lively alive strong",
-          es: "activo activa enérgico enérgica vital fuerte pilas",
+          es: "energía activo activa enérgico enérgica vital fuerte pilas",
           it: "carico carica energico energica attivo attiva vivo viva forte",
         },
       },
@@ -798,7 +798,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       {
         id: "feeling-determined",
         glyph: FlagPennantIcon,
-        label: { en: "Determined", es: "Decisión", it: "Grinta" },
+        label: { en: "Determined", es: "Motivación", it: "Grinta" },
         description: {
           en: "I know what I want and I’m going to keep at it.",
           es: "Sé lo que quiero y voy a seguir intentándolo.",

@@ -2,9 +2,8 @@ import { AnchorIcon } from "phosphor-react-native/src/icons/Anchor";
 import { ArrowFatLinesDownIcon } from "phosphor-react-native/src/icons/ArrowFatLinesDown";
 import { ArrowsInIcon } from "phosphor-react-native/src/icons/ArrowsIn";
 import { ArrowsInLineHorizontalIcon } from "phosphor-react-native/src/icons/ArrowsInLineHorizontal";
-import { ArrowsInLineVerticalIcon } from "phosphor-react-native/src/icons/ArrowsInLineVertical";
 import { BarbellIcon } from "phosphor-react-native/src/icons/Barbell";
-import { BatteryLowIcon } from "phosphor-react-native/src/icons/BatteryLow";
+import { BatteryVerticalLowIcon } from "phosphor-react-native/src/icons/BatteryVerticalLow";
 import { BirdIcon } from "phosphor-react-native/src/icons/Bird";
 import { ButterflyIcon } from "phosphor-react-native/src/icons/Butterfly";
 import { CircleDashedIcon } from "phosphor-react-native/src/icons/CircleDashed";
@@ -20,8 +19,9 @@ import { HandFistIcon } from "phosphor-react-native/src/icons/HandFist";
 import { HandWavingIcon } from "phosphor-react-native/src/icons/HandWaving";
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
 import { HeartbeatIcon } from "phosphor-react-native/src/icons/Heartbeat";
+import { HourglassSimpleHighIcon } from "phosphor-react-native/src/icons/HourglassSimpleHigh";
+import { NutIcon } from "phosphor-react-native/src/icons/Nut";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
-import { RadioButtonIcon } from "phosphor-react-native/src/icons/RadioButton";
 import { SnowflakeIcon } from "phosphor-react-native/src/icons/Snowflake";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
 import { SpeakerSlashIcon } from "phosphor-react-native/src/icons/SpeakerSlash";
@@ -153,7 +153,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-throat-lump",
-        glyph: RadioButtonIcon,
+        glyph: HourglassSimpleHighIcon,
         label: { en: "Lump in my throat", es: "Nudo en la garganta", it: "Nodo in gola" },
         description: {
           en: "I swallow, but something stays there.",
@@ -168,7 +168,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-stiff-neck",
-        glyph: ArrowsInLineVerticalIcon,
+        glyph: NutIcon,
         label: { en: "Stiff neck", es: "Cuello rígido", it: "Collo rigido" },
         description: {
           en: "I feel a pull when I turn my head.",
@@ -202,8 +202,8 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         label: { en: "Shaky voice", es: "Voz temblorosa", it: "Voce che trema" },
         description: {
           en: "My words wobble or come out very small.",
-          es: "Las palabras me salen bajito o entrecortadas.",
-          it: "Le parole mi escono a pezzi o con un filo di fiato.",
+          es: "Las palabras me salen débiles o entrecortadas.",
+          it: "Le parole mi escono deboli o spezzate.",
         },
         keywords: {
           en: "trembling cracking stammer whisper speak",
@@ -218,12 +218,12 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "My tongue sticks and my throat feels rough.",
           es: "Me falta saliva y noto la garganta áspera.",
-          it: "Mi manca la saliva e la gola raschia.",
+          it: "Mi manca la saliva e ho la gola secca.",
         },
         keywords: {
           en: "thirsty parched scratchy",
           es: "sed sequedad lengua pastosa",
-          it: "secca sete arsura lingua impastata",
+          it: "sete arsura lingua impastata",
         },
       },
       {
@@ -260,12 +260,12 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "My ribs have less room than I need.",
           es: "Siento que algo me aprieta las costillas.",
-          it: "Sento che tra le costole manca spazio.",
+          it: "Sento come una morsa intorno alle costole.",
         },
         keywords: {
           en: "tightness pressure constricted squeezed pain anxiety",
           es: "apretado oprimido cerrado dolor ansiedad angustia",
-          it: "oppressione costrizione morsa torace dolore ansia",
+          it: "oppressione costrizione torace dolore ansia",
         },
         hasUrgentCareNotice: true,
       },
@@ -307,7 +307,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         label: { en: "Weight on my chest", es: "Peso en el pecho", it: "Peso sul petto" },
         description: {
           en: "I carry a dull ache, like a stone near my heart.",
-          es: "Llevo como una piedra cerca del corazón.",
+          es: "Es como si llevara una piedra cerca del corazón.",
           it: "Ho come un macigno vicino al cuore.",
         },
         keywords: {
@@ -364,7 +364,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         glyph: YarnIcon,
         label: { en: "Knot in my stomach", es: "Nudo en el estómago", it: "Nodo allo stomaco" },
         description: {
-          en: "Something in my middle is wound tight.",
+          en: "I feel my insides twist and stay tight.",
           es: "Algo se me cierra por dentro y no afloja.",
           it: "Qualcosa mi si stringe dentro e non si allenta.",
         },
@@ -396,7 +396,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I feel a drop inside, like missing a step.",
           es: "Siento un vuelco, como al pisar en falso.",
-          it: "Mi sento sprofondare, come se mancasse un gradino.",
+          it: "Mi sento cadere, come quando manco un gradino.",
         },
         keywords: {
           en: "pit hollow empty lurch belly gut",
@@ -425,7 +425,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         label: { en: "Butterflies", es: "Mariposas", it: "Farfalle nello stomaco" },
         description: {
           en: "I feel a flutter that could be nerves or excitement.",
-          es: "Siento un cosquilleo, entre nervios e ilusión.",
+          es: "Siento un cosquilleo, entre nervios y emoción.",
           it: "Sento un fremito, tra agitazione ed entusiasmo.",
         },
         keywords: {
@@ -439,7 +439,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         glyph: CloudIcon,
         label: { en: "Soft belly", es: "Vientre relajado", it: "Pancia morbida" },
         description: {
-          en: "My middle is loose and moves with my breath.",
+          en: "I feel it rise and fall, with nothing to hold in.",
           es: "Lo noto blando, subiendo y bajando al respirar.",
           it: "La sento salire e scendere con il respiro.",
         },
@@ -481,7 +481,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         glyph: PersonSimpleRunIcon,
         label: { en: "Fidgety legs", es: "Ganas de moverme", it: "Gambe irrequiete" },
         description: {
-          en: "I want to pace, jiggle or run.",
+          en: "I can’t sit still and want to pace or run.",
           es: "Mis piernas no paran, como si quisieran correr.",
           it: "Non riesco a tenerle ferme, vorrei correre.",
         },
@@ -566,7 +566,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-heavy-body",
-        glyph: BatteryLowIcon,
+        glyph: BatteryVerticalLowIcon,
         label: { en: "Heavy all over", es: "Cuerpo pesado", it: "Corpo pesante" },
         description: {
           en: "Every movement takes more than I have.",
@@ -582,7 +582,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       {
         id: "sensation-frozen",
         glyph: SnowflakeIcon,
-        label: { en: "Frozen", es: "Cuerpo en pausa", it: "Corpo bloccato" },
+        label: { en: "Frozen", es: "Cuerpo paralizado", it: "Corpo bloccato" },
         description: {
           en: "I go very still, as if waiting for it to pass.",
           es: "Me quedo inmóvil, como esperando a que pase.",
@@ -590,7 +590,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
         },
         keywords: {
           en: "freeze rigid stiff paralyzed paralysed stuck body",
-          es: "paralizado paralizada congelado congelada rígido rígida bloqueo",
+          es: "paralizada congelado congelada rígido rígida bloqueo",
           it: "paralizzato paralizzata pietrificato pietrificata rigido rigida bloccata",
         },
       },
