@@ -19,20 +19,20 @@ import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
 import { HouseLineIcon } from "phosphor-react-native/src/icons/HouseLine";
 import { IntersectIcon } from "phosphor-react-native/src/icons/Intersect";
 import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
-import { LighthouseIcon } from "phosphor-react-native/src/icons/Lighthouse";
+import { LightbulbIcon } from "phosphor-react-native/src/icons/Lightbulb";
+import { MedalIcon } from "phosphor-react-native/src/icons/Medal";
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
 import { PinwheelIcon } from "phosphor-react-native/src/icons/Pinwheel";
 import { PlantIcon } from "phosphor-react-native/src/icons/Plant";
 import { PuzzlePieceIcon } from "phosphor-react-native/src/icons/PuzzlePiece";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
-import { ShieldIcon } from "phosphor-react-native/src/icons/Shield";
+import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
 import { SignpostIcon } from "phosphor-react-native/src/icons/Signpost";
 import { StarIcon } from "phosphor-react-native/src/icons/Star";
 import { SunHorizonIcon } from "phosphor-react-native/src/icons/SunHorizon";
-import { ToolboxIcon } from "phosphor-react-native/src/icons/Toolbox";
 import { UmbrellaIcon } from "phosphor-react-native/src/icons/Umbrella";
-import { UserFocusIcon } from "phosphor-react-native/src/icons/UserFocus";
+import { UserCircleCheckIcon } from "phosphor-react-native/src/icons/UserCircleCheck";
 import { UsersIcon } from "phosphor-react-native/src/icons/Users";
 
 import type { CardGroupDefinition } from "@/content/card";
@@ -68,13 +68,13 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         glyph: MoonStarsIcon,
         label: { en: "Sleep", es: "Dormir", it: "Sonno" },
         description: {
-          en: "I need a good night, to wake up with more strength.",
-          es: "Necesito una buena noche para despertar con fuerzas.",
-          it: "Mi serve una buona notte per svegliarmi in forze.",
+          en: "I need a good night, so I can wake with more energy.",
+          es: "Necesito una noche de buen sueño para reponer fuerzas.",
+          it: "Mi serve una bella dormita per svegliarmi in forze.",
         },
         keywords: {
           en: "insomnia sleepless sleepy awake bed nap",
-          es: "insomnio sueño desvelo desvelado desvelada cama siesta",
+          es: "insomnio desvelo desvelado desvelada cama siesta",
           it: "insonnia dormire sveglio sveglia letto pisolino",
         },
       },
@@ -129,8 +129,8 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         label: { en: "Touch", es: "Contacto físico", it: "Contatto fisico" },
         description: {
           en: "I’d like a hug or a hand to hold, on my own terms.",
-          es: "Me haría bien un abrazo o una caricia, a mi manera.",
-          it: "Vorrei un abbraccio o una carezza, a modo mio.",
+          es: "Quiero un abrazo o una caricia, cuando yo lo decida.",
+          it: "Vorrei un abbraccio o una carezza, con i miei tempi.",
         },
         keywords: {
           en: "cuddle held physical intimacy warmth",
@@ -147,7 +147,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     question: {
       en: "Who would I like to have near, and what would I say first?",
       es: "¿A quién me gustaría tener cerca y qué le diría primero?",
-      it: "Chi vorrei avere accanto, e che cosa direi per prima cosa?",
+      it: "Chi vorrei avere accanto, e da dove comincerei a raccontare?",
     },
     cards: [
       {
@@ -171,8 +171,8 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         label: { en: "Support", es: "Apoyo", it: "Sostegno" },
         description: {
           en: "This is a lot to carry, and I could use a hand.",
-          es: "Es mucho peso y me vendría bien una mano.",
-          it: "È un bel peso, e una mano mi farebbe bene.",
+          es: "Cargo con mucho y me vendría bien una mano.",
+          it: "Ho tanto sulle spalle e mi servirebbe una mano.",
         },
         keywords: {
           en: "help overwhelmed unsupported burdened backup",
@@ -183,7 +183,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       {
         id: "need-to-be-understood",
         glyph: IntersectIcon,
-        label: { en: "To be understood", es: "Comprensión", it: "Comprensione" },
+        label: { en: "To be understood", es: "Comprensión", it: "Empatia" },
         description: {
           en: "I want someone to see how it looks from where I am.",
           es: "Quiero que alguien se ponga en mi lugar.",
@@ -192,7 +192,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         keywords: {
           en: "misunderstood misread understanding empathy",
           es: "incomprendido incomprendida entender entiendan empatía",
-          it: "incompreso incompresa frainteso fraintesa capire empatia",
+          it: "comprensione incompreso incompresa frainteso fraintesa capire",
         },
       },
       {
@@ -201,7 +201,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         label: { en: "Affection", es: "Cariño", it: "Affetto" },
         description: {
           en: "I want to feel that I am dear to someone.",
-          es: "Quiero sentir que alguien me quiere.",
+          es: "Necesito sentir que alguien me quiere.",
           it: "Vorrei sentire che qualcuno mi vuole bene.",
         },
         keywords: {
@@ -228,16 +228,16 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       {
         id: "need-belonging",
         glyph: PuzzlePieceIcon,
-        label: { en: "Belonging", es: "Pertenencia", it: "Far parte" },
+        label: { en: "Belonging", es: "Pertenencia", it: "Appartenenza" },
         description: {
-          en: "I want a place among people where I count as one of them.",
+          en: "I want to feel there is a place for me among others.",
           es: "Quiero sentir que tengo un lugar entre los demás.",
           it: "Vorrei sentire che c’è posto per me tra gli altri.",
         },
         keywords: {
           en: "excluded left out outsider homesick community family",
           es: "excluido excluida marginado marginada comunidad familia encajar",
-          it: "appartenenza escluso esclusa comunità famiglia gruppo",
+          it: "escluso esclusa comunità famiglia gruppo",
         },
       },
     ],
@@ -254,7 +254,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "need-to-feel-safe",
-        glyph: ShieldIcon,
+        glyph: ShieldCheckIcon,
         label: { en: "To feel safe", es: "Sentirme a salvo", it: "Sentirmi al sicuro" },
         description: {
           en: "I need a place where I can let my guard down.",
@@ -284,7 +284,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-clarity",
-        glyph: LighthouseIcon,
+        glyph: LightbulbIcon,
         label: { en: "Clarity", es: "Claridad", it: "Chiarezza" },
         description: {
           en: "I need to know where I stand and what to expect.",
@@ -360,7 +360,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         label: { en: "Acceptance", es: "Aceptación", it: "Accettazione" },
         description: {
           en: "I want to be welcome as I am, flaws and all.",
-          es: "Quiero que me reciban tal como soy, con mis defectos.",
+          es: "Quiero que me quieran tal como soy, con mis defectos.",
           it: "Vorrei andare bene così come sono, difetti compresi.",
         },
         keywords: {
@@ -390,7 +390,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         label: { en: "Boundaries", es: "Límites", it: "Confini" },
         description: {
           en: "I need my no to count.",
-          es: "Necesito que se respete mi no.",
+          es: "Necesito que se respete cuando digo que no.",
           it: "Ho bisogno che il mio no venga rispettato.",
         },
         keywords: {
@@ -406,7 +406,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I want the load and the rules to be the same for all.",
           es: "Quiero un reparto justo y las mismas reglas para todos.",
-          it: "Vorrei pesi ben divisi e regole uguali per tutti.",
+          it: "Vorrei carichi ben divisi e regole uguali per tutti.",
         },
         keywords: {
           en: "unfair blamed justice equality chores share",
@@ -419,7 +419,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         glyph: CrownSimpleIcon,
         label: { en: "Dignity", es: "Dignidad", it: "Dignità" },
         description: {
-          en: "I need decent treatment, even in a disagreement.",
+          en: "I need to be treated decently, even in an argument.",
           es: "Necesito un buen trato, incluso en una discusión.",
           it: "Ho bisogno di rispetto, anche quando si litiga.",
         },
@@ -431,12 +431,12 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-matter",
-        glyph: UserFocusIcon,
-        label: { en: "To matter", es: "Importar", it: "Contare" },
+        glyph: UserCircleCheckIcon,
+        label: { en: "To matter", es: "Que me tengan en cuenta", it: "Avere importanza" },
         description: {
           en: "I want my wishes to be taken into account too.",
-          es: "Quiero que también se tenga en cuenta lo que deseo.",
-          it: "Vorrei che anche i miei desideri avessero un peso.",
+          es: "Quiero que mis deseos también importen.",
+          it: "Vorrei che contassero anche i miei desideri.",
         },
         keywords: {
           en: "overlooked forgotten neglected unimportant consideration priority seen",
@@ -536,7 +536,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         glyph: ButterflyIcon,
         label: { en: "Change", es: "Cambio", it: "Novità" },
         description: {
-          en: "I need something different from the same old days.",
+          en: "I need something different from the usual.",
           es: "Necesito algo distinto de lo de siempre.",
           it: "Mi serve qualcosa di diverso dal solito.",
         },
@@ -553,7 +553,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     hue: "lilac",
     name: { en: "Meaning", es: "Sentido", it: "Senso" },
     question: {
-      en: "What matters so much to me that this touches it?",
+      en: "What does this tell me about what matters to me?",
       es: "¿Qué me dice esto sobre lo que de verdad me importa?",
       it: "Che cosa mi dice tutto questo su ciò che conta per me?",
     },
@@ -590,12 +590,12 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-feel-capable",
-        glyph: ToolboxIcon,
+        glyph: MedalIcon,
         label: { en: "To feel capable", es: "Sentirme capaz", it: "Sentirmi capace" },
         description: {
           en: "I want to see that I can handle things.",
           es: "Quiero comprobar que las cosas pueden salirme bien.",
-          it: "Vorrei vedere che so cavarmela.",
+          it: "Ho bisogno di vedere che so cavarmela.",
         },
         keywords: {
           en: "useless failure inadequate helpless confidence competence",

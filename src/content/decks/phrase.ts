@@ -8,7 +8,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
     question: {
       en: "What can wait until I have more strength?",
       es: "¿Qué puede esperar hasta que tenga más fuerzas?",
-      it: "Che cosa può aspettare finché avrò più forze?",
+      it: "Che cosa può aspettare che mi tornino le forze?",
     },
     cards: [
       {
@@ -34,7 +34,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         label: {
           en: "I don’t have to solve it tonight.",
           es: "No tengo que resolverlo esta noche.",
-          it: "Non devo risolvere tutto stanotte.",
+          it: "Non c’è bisogno di risolvere tutto stanotte.",
         },
         description: {
           en: "It helps when it’s late and my mind keeps circling.",
@@ -88,7 +88,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         label: {
           en: "I can feel this without acting on it.",
           es: "Puedo sentir esto sin dejarme arrastrar.",
-          it: "Posso provare tutto questo senza agire d’impulso.",
+          it: "Posso sentire quello che sento senza agire d’impulso.",
         },
         description: {
           en: "It helps when an urge is strong and I need a moment.",
@@ -172,12 +172,12 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         label: {
           en: "I can be kind to myself and still want to change.",
           es: "Puedo tratarme bien y, a la vez, querer cambiar.",
-          it: "Posso trattarmi bene e voler cambiare comunque.",
+          it: "Posso trattarmi bene anche mentre cerco di cambiare.",
         },
         description: {
           en: "It helps when I think only harshness will move me.",
           es: "Me ayuda cuando creo que solo avanzo con mano dura.",
-          it: "Mi aiuta quando credo di migliorare solo a rimproveri.",
+          it: "Mi aiuta quando credo che con me funzioni solo la durezza.",
         },
         keywords: {
           en: "critic compassion harsh improve grow",
@@ -194,7 +194,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         },
         description: {
           en: "It helps when I feel guilty for taking a break.",
-          es: "Me ayuda cuando hacer una pausa me da culpa.",
+          es: "Me ayuda cuando me siento culpable por hacer una pausa.",
           it: "Mi aiuta quando fare una pausa mi fa sentire in colpa.",
         },
         keywords: {
@@ -208,7 +208,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         label: {
           en: "I am more than my worst moment.",
           es: "Soy más que mi peor momento.",
-          it: "Sono più del mio momento peggiore.",
+          it: "Il mio momento peggiore non dice tutto di me.",
         },
         description: {
           en: "It helps when one mistake is all I can see of myself.",
@@ -225,7 +225,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         id: "phrase-go-easy-on-each-other",
         label: {
           en: "We can go easy on each other today.",
-          es: "Hoy podemos tratarnos con más suavidad.",
+          es: "Hoy podemos tratarnos con más cariño.",
           it: "Oggi possiamo trattarci con più dolcezza.",
         },
         description: {
@@ -235,7 +235,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         },
         keywords: {
           en: "together couple family tired gentle",
-          es: "nosotros nosotras pareja familia cansancio cariño",
+          es: "nosotros nosotras pareja familia cansancio suavidad",
           it: "noi insieme coppia famiglia stanchezza",
         },
       },
@@ -260,7 +260,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         },
         description: {
           en: "It helps when this moment seems to have no end.",
-          es: "Me ayuda cuando parece que esto no va a pasar nunca.",
+          es: "Me ayuda cuando siento que esto va a durar para siempre.",
           it: "Mi aiuta quando sembra che non debba passare mai.",
         },
         keywords: {
@@ -328,7 +328,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         label: {
           en: "I want to remember what was good about today.",
           es: "Quiero quedarme con lo bueno de hoy.",
-          it: "Voglio tenere con me il bello di oggi.",
+          it: "Voglio portare con me il bello di oggi.",
         },
         description: {
           en: "It helps when something went well and I want it to last.",
@@ -366,9 +366,9 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
     hue: "coral",
     name: { en: "Courage", es: "Valentía", it: "Coraggio" },
     question: {
-      en: "What would I try with just a little more courage?",
-      es: "¿Qué intentaría con un poco más de valor?",
-      it: "Che cosa proverei a fare con un po’ più di coraggio?",
+      en: "What would I say or ask for with a little more courage?",
+      es: "¿Qué diría o pediría con un poco más de valor?",
+      it: "Che cosa direi o chiederei con un po’ più di coraggio?",
     },
     cards: [
       {
@@ -390,16 +390,16 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         },
       },
       {
-        id: "phrase-afraid-and-trying",
+        id: "phrase-afraid-and-choosing",
         label: {
-          en: "I can be afraid and still try.",
-          es: "Puedo tener miedo y aun así intentarlo.",
-          it: "Posso avere paura e provarci lo stesso.",
+          en: "I can be afraid and still choose what is good for me.",
+          es: "Aun con miedo, puedo elegir lo que me hace bien.",
+          it: "Anche se ho paura, posso scegliere ciò che mi fa bene.",
         },
         description: {
-          en: "It helps when I keep waiting for my nerves to go.",
-          es: "Me ayuda cuando espero a que se me pasen los nervios.",
-          it: "Mi aiuta quando aspetto che l’agitazione passi.",
+          en: "It helps when my nerves start deciding for me.",
+          es: "Me ayuda cuando los nervios deciden por mí.",
+          it: "Mi aiuta quando è l’agitazione a decidere per me.",
         },
         keywords: {
           en: "fear scared anxious nervous brave exam interview",
@@ -412,7 +412,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         label: {
           en: "I can say what I need, even if my voice shakes.",
           es: "Puedo decir lo que necesito, aunque me tiemble la voz.",
-          it: "Posso dire di cosa ho bisogno, anche con la voce che trema.",
+          it: "Posso dire ciò che mi serve, anche se mi trema la voce.",
         },
         description: {
           en: "It helps when I keep quiet to keep the peace.",
@@ -495,8 +495,8 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         id: "phrase-no-and-still-care",
         label: {
           en: "I can say no and still care.",
-          es: "Puedo decir que no sin dejar de querer.",
-          it: "Posso dire di no e voler bene lo stesso.",
+          es: "Puedo querer a alguien y decirle que no.",
+          it: "Posso dire di no senza smettere di voler bene.",
         },
         description: {
           en: "It helps when I agree out of fear of letting someone down.",
@@ -567,7 +567,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         id: "phrase-answer-later",
         label: {
           en: "I don’t have to answer right away.",
-          es: "No tengo que responder ahora mismo.",
+          es: "No tengo que responder de inmediato.",
           it: "Non devo per forza rispondere subito.",
         },
         description: {
@@ -634,7 +634,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         label: {
           en: "We can try that conversation again.",
           es: "Podemos volver a empezar esa conversación.",
-          it: "Possiamo ricominciare quel discorso da capo.",
+          it: "Possiamo riprendere quel discorso con calma.",
         },
         description: {
           en: "It helps when my words came out wrong.",

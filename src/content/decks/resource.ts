@@ -1,11 +1,9 @@
 import { BedIcon } from "phosphor-react-native/src/icons/Bed";
 import { BellSimpleZIcon } from "phosphor-react-native/src/icons/BellSimpleZ";
+import { BirdIcon } from "phosphor-react-native/src/icons/Bird";
 import { BookOpenIcon } from "phosphor-react-native/src/icons/BookOpen";
 import { BroomIcon } from "phosphor-react-native/src/icons/Broom";
-import { ChatTeardropTextIcon } from "phosphor-react-native/src/icons/ChatTeardropText";
 import { ChatsCircleIcon } from "phosphor-react-native/src/icons/ChatsCircle";
-import { CloudMoonIcon } from "phosphor-react-native/src/icons/CloudMoon";
-import { CloudRainIcon } from "phosphor-react-native/src/icons/CloudRain";
 import { CoffeeIcon } from "phosphor-react-native/src/icons/Coffee";
 import { CouchIcon } from "phosphor-react-native/src/icons/Couch";
 import { EarIcon } from "phosphor-react-native/src/icons/Ear";
@@ -16,21 +14,23 @@ import { HandHeartIcon } from "phosphor-react-native/src/icons/HandHeart";
 import { HandPalmIcon } from "phosphor-react-native/src/icons/HandPalm";
 import { HandshakeIcon } from "phosphor-react-native/src/icons/Handshake";
 import { HeadphonesIcon } from "phosphor-react-native/src/icons/Headphones";
-import { ImageIcon } from "phosphor-react-native/src/icons/Image";
+import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
 import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
 import { ListChecksIcon } from "phosphor-react-native/src/icons/ListChecks";
 import { MagnifyingGlassIcon } from "phosphor-react-native/src/icons/MagnifyingGlass";
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars";
+import { MountainsIcon } from "phosphor-react-native/src/icons/Mountains";
 import { MusicNotesIcon } from "phosphor-react-native/src/icons/MusicNotes";
-import { NotebookIcon } from "phosphor-react-native/src/icons/Notebook";
 import { PaletteIcon } from "phosphor-react-native/src/icons/Palette";
 import { PaperPlaneTiltIcon } from "phosphor-react-native/src/icons/PaperPlaneTilt";
 import { PauseCircleIcon } from "phosphor-react-native/src/icons/PauseCircle";
 import { PawPrintIcon } from "phosphor-react-native/src/icons/PawPrint";
+import { PencilLineIcon } from "phosphor-react-native/src/icons/PencilLine";
 import { PersonSimpleTaiChiIcon } from "phosphor-react-native/src/icons/PersonSimpleTaiChi";
 import { PersonSimpleWalkIcon } from "phosphor-react-native/src/icons/PersonSimpleWalk";
 import { PottedPlantIcon } from "phosphor-react-native/src/icons/PottedPlant";
 import { ShapesIcon } from "phosphor-react-native/src/icons/Shapes";
+import { ShootingStarIcon } from "phosphor-react-native/src/icons/ShootingStar";
 import { ShowerIcon } from "phosphor-react-native/src/icons/Shower";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
 import { WindIcon } from "phosphor-react-native/src/icons/Wind";
@@ -54,7 +54,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         label: { en: "Five slow breaths", es: "Respirar despacio", it: "Cinque respiri lenti" },
         description: {
           en: "I breathe in gently and let the air out more slowly.",
-          es: "Tomo aire con suavidad y lo suelto lento, cinco veces.",
+          es: "Tomo aire y lo suelto poco a poco, cinco veces.",
           it: "Inspiro piano e lascio uscire l’aria ancora più piano.",
         },
         keywords: {
@@ -114,7 +114,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         label: { en: "Under a blanket", es: "Bajo una manta", it: "Sotto una coperta" },
         description: {
           en: "I dim the light and curl up, even if sleep doesn’t come.",
-          es: "Bajo la luz y me acurruco, aunque no me duerma.",
+          es: "Me acurruco con poca luz, aunque no me duerma.",
           it: "Abbasso la luce e mi rannicchio, anche senza dormire.",
         },
         keywords: {
@@ -145,7 +145,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     hue: "rose",
     name: { en: "People", es: "Personas", it: "Persone" },
     question: {
-      en: "With whom do I feel most at ease?",
+      en: "Who do I feel most at ease with?",
       es: "¿Con quién me siento más a gusto?",
       it: "Con chi mi sento più a mio agio?",
     },
@@ -157,7 +157,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I tell someone I trust what is going on.",
           es: "Le cuento lo que me pasa a una persona de confianza.",
-          it: "Racconto che cosa succede a una persona di cui mi fido.",
+          it: "Racconto a una persona fidata che cosa mi succede.",
         },
         keywords: {
           en: "call phone friend vent conversation together",
@@ -230,8 +230,8 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         glyph: CouchIcon,
         label: { en: "Sit together", es: "Hacernos compañía", it: "Farci compagnia" },
         description: {
-          en: "We stay close, with a hug if it’s welcome.",
-          es: "Nos quedamos cerca, con un abrazo si hay ganas.",
+          en: "We stay close, with a hug if we feel like it.",
+          es: "Nos quedamos cerca, con un abrazo si queremos.",
           it: "Restiamo fianco a fianco, con un abbraccio se ci va.",
         },
         keywords: {
@@ -284,7 +284,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-words-for-a-friend",
-        glyph: ChatTeardropTextIcon,
+        glyph: HeartIcon,
         label: { en: "Be my own friend", es: "Hablarme con cariño", it: "Parlarmi con dolcezza" },
         description: {
           en: "I tell myself what I’d say to someone I love.",
@@ -314,7 +314,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-picture-a-calm-place",
-        glyph: ImageIcon,
+        glyph: MountainsIcon,
         label: { en: "Picture a calm place", es: "Imaginar un refugio", it: "Immaginare un rifugio" },
         description: {
           en: "I imagine its light, its sounds and its smells.",
@@ -356,7 +356,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "resource-write-it-out",
-        glyph: NotebookIcon,
+        glyph: PencilLineIcon,
         label: { en: "Write it out", es: "Escribir lo que siento", it: "Scrivere di getto" },
         description: {
           en: "I fill a page with whatever comes, without fixing it.",
@@ -390,8 +390,8 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         label: { en: "Doodle", es: "Hacer garabatos", it: "Fare scarabocchi" },
         description: {
           en: "I give this feeling a shape and a colour on paper.",
-          es: "Le doy forma y color en un papel a lo que siento.",
-          it: "Do forma e colore, su un foglio, a quello che sento.",
+          es: "Le doy forma y color a lo que siento, en un papel.",
+          it: "Prendo un foglio e do forma e colore a ciò che sento.",
         },
         keywords: {
           en: "draw paint scribble art color night",
@@ -400,18 +400,18 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         },
       },
       {
-        id: "resource-unsent-letter",
+        id: "resource-unsent-reply",
         glyph: EnvelopeSimpleIcon,
-        label: { en: "A letter I won’t send", es: "Una carta sin enviar", it: "Una lettera per sfogarmi" },
+        label: { en: "A reply I won’t send", es: "Una respuesta sin enviar", it: "Una risposta mai inviata" },
         description: {
           en: "I put on paper what I couldn’t say in that conversation.",
           es: "Escribo lo que no pude decir en esa conversación.",
-          it: "Scrivo le parole rimaste in gola, senza spedirle.",
+          it: "Scrivo quello che in quella discussione non ho detto.",
         },
         keywords: {
-          en: "write angry hurt resentment unsaid night",
-          es: "escribir enojo enfado bronca rencor dolido dolida noche",
-          it: "scrivere rabbia rancore ferito ferita notte",
+          en: "letter write angry hurt resentment unsaid night",
+          es: "carta escribir enojo enfado bronca rencor dolido dolida noche",
+          it: "lettera sfogarmi scrivere rabbia rancore ferito ferita notte",
         },
       },
       {
@@ -435,7 +435,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         label: { en: "Make something together", es: "Crear algo en equipo", it: "Creare qualcosa insieme" },
         description: {
           en: "We cook, build or draw with whatever is at hand.",
-          es: "Cocinamos, armamos o dibujamos con lo que haya a mano.",
+          es: "Cocinamos, construimos o dibujamos con lo que haya a mano.",
           it: "Cuciniamo, costruiamo o disegniamo con quello che c’è.",
         },
         keywords: {
@@ -473,7 +473,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-look-at-the-sky",
-        glyph: CloudMoonIcon,
+        glyph: ShootingStarIcon,
         label: { en: "Look at the sky", es: "Mirar el cielo", it: "Guardare il cielo" },
         description: {
           en: "I follow a cloud or look for a star from where I am.",
@@ -488,16 +488,16 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-sounds-of-nature",
-        glyph: CloudRainIcon,
-        label: { en: "Sounds of nature", es: "Sonidos naturales", it: "Suoni della natura" },
+        glyph: BirdIcon,
+        label: { en: "Sounds of nature", es: "Escuchar la naturaleza", it: "Suoni della natura" },
         description: {
           en: "I listen to rain, waves or birds, real or recorded.",
-          es: "Escucho lluvia, olas o pájaros, aunque sea una grabación.",
+          es: "Oigo lluvia, olas o pájaros, aunque sea en una grabación.",
           it: "Ascolto pioggia, onde o uccellini, anche registrati.",
         },
         keywords: {
           en: "sea forest noise relax sleep night",
-          es: "mar bosque naturaleza relajarme dormir noche",
+          es: "sonidos mar bosque relajarme dormir noche",
           it: "mare bosco rumore rilassarmi dormire notte",
         },
       },
@@ -507,12 +507,12 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         label: { en: "Time with an animal", es: "Un rato con un animal", it: "Stare con un animale" },
         description: {
           en: "I stroke a pet, or watch the birds go about their day.",
-          es: "Acaricio a una mascota u observo a los pájaros.",
-          it: "Accarezzo un cane o un gatto, o osservo gli uccellini.",
+          es: "Acaricio a un perro o a un gato, o miro los pájaros.",
+          it: "Accarezzo un cane o un gatto, o guardo gli uccellini.",
         },
         keywords: {
           en: "dog cat company lonely cuddle",
-          es: "perro gato compañía soledad mimos",
+          es: "mascota compañía soledad mimos",
           it: "cucciolo compagnia solitudine coccole",
         },
       },
@@ -523,7 +523,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I find a bright spot and feel the sun on my face.",
           es: "Busco un rincón con luz y la siento en la cara.",
-          it: "Cerco un angolo di luce e me la godo sul viso.",
+          it: "Cerco un angolo luminoso e mi lascio scaldare il viso.",
         },
         keywords: {
           en: "morning sunshine outside park warmth low",
@@ -594,7 +594,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         label: { en: "A short list", es: "Una lista corta", it: "Una lista breve" },
         description: {
           en: "I note three things to do and let the rest wait.",
-          es: "Anoto tres pendientes y dejo que el resto espere.",
+          es: "Anoto tres cosas por hacer y dejo que el resto espere.",
           it: "Segno tre cose da fare e lascio aspettare il resto.",
         },
         keywords: {
@@ -610,7 +610,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
         description: {
           en: "I clear one table or one shelf, and that’s enough.",
           es: "Despejo una mesa o un estante, y con eso basta.",
-          it: "Libero un tavolo o un ripiano, e basta così.",
+          it: "Libero un tavolo o un ripiano, e per oggi basta.",
         },
         keywords: {
           en: "clean mess clutter order home night",
@@ -621,7 +621,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       {
         id: "resource-say-no",
         glyph: HandPalmIcon,
-        label: { en: "Say no to one thing", es: "Decir que no a algo", it: "Dire un no" },
+        label: { en: "Say no to one thing", es: "Decir que no a algo", it: "Dire di no a una cosa" },
         description: {
           en: "I turn down or put off something I have no room for.",
           es: "Rechazo o pospongo un compromiso que me supera.",
