@@ -3,7 +3,7 @@ import { ArrowFatLinesDownIcon } from "phosphor-react-native/src/icons/ArrowFatL
 import { ArrowsInIcon } from "phosphor-react-native/src/icons/ArrowsIn";
 import { ArrowsInLineHorizontalIcon } from "phosphor-react-native/src/icons/ArrowsInLineHorizontal";
 import { BarbellIcon } from "phosphor-react-native/src/icons/Barbell";
-import { BatteryVerticalLowIcon } from "phosphor-react-native/src/icons/BatteryVerticalLow";
+import { BatteryLowIcon } from "phosphor-react-native/src/icons/BatteryLow";
 import { BirdIcon } from "phosphor-react-native/src/icons/Bird";
 import { ButterflyIcon } from "phosphor-react-native/src/icons/Butterfly";
 import { CircleDashedIcon } from "phosphor-react-native/src/icons/CircleDashed";
@@ -566,7 +566,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-heavy-body",
-        glyph: BatteryVerticalLowIcon,
+        glyph: BatteryLowIcon,
         label: { en: "Heavy all over", es: "Cuerpo pesado", it: "Corpo pesante" },
         description: {
           en: "Every movement takes more than I have.",
