@@ -1,0 +1,18 @@
+// Must be the first import, so that Fast Refresh works in the browser.
+import "@expo/metro-runtime";
+
+import { Platform } from "react-native";
+
+import { colors } from "@/design-system/tokens";
+import { registerApp } from "@/register-app";
+import { createDeviceServices } from "@/services/device/create-device-services";
+
+import { createBrowserServices } from "./stand-ins/create-browser-services";
+
+if (Platform.OS === "web") {
+  document.documentElement.style.backgroundColor = colors.background;
+  document.documentElement.style.colorScheme = "dark";
+  registerApp(createBrowserServices(new URLSearchParams(window.location.search)));
+} else {
+  registerApp(createDeviceServices());
+}
