@@ -43,7 +43,7 @@ const config: ExpoConfig = {
     ["expo-localization", { supportedLocales: [...LANGUAGES] }],
     [
       "expo-splash-screen",
-      { image: "./assets/splash.png", imageWidth: 220, backgroundColor: colors.background },
+      { image: "./assets/splash.png", imageWidth: 200, backgroundColor: colors.background },
     ],
     // Must precede expo-notifications: entitlement mods run in reverse order of this list.
     "./plugins/with-push-entitlement-removed.ts",
