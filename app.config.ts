@@ -22,6 +22,7 @@ const config: ExpoConfig = {
   primaryColor: colors.primary,
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: "1",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     // Applies to iPhones; iPads get every orientation. The top-level `orientation` is unset because
@@ -30,6 +31,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
