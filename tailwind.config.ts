@@ -11,8 +11,9 @@ export default {
   corePlugins: { fontWeight: false },
   theme: {
     colors,
-    fontFamily: fontFamilies,
     extend: {
+      // Only an extension overrides the native preset's, which maps `font-serif` to a system font.
+      fontFamily: fontFamilies,
       borderRadius: Object.fromEntries(Object.entries(radii).map(([name, radius]) => [name, `${radius}px`])),
     },
   },
