@@ -1,0 +1,69 @@
+import { useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { GRID_GAP, SCREEN_PADDING } from "./tokens";
+
+const TABLET_BREAKPOINT = 768;
+const WIDE_BREAKPOINT = 1024;
+const COMPACT_BREAKPOINT = 360;
+const LARGE_TEXT_BREAKPOINT = 312;
+
+/** Maximum content widths, padding excluded. */
+export const CONTENT_WIDTHS = { narrow: 600, wide: 1200 } as const;
+
+/** Width at font scale 1 of the longest word in a card label, at 16 and at 18 points. */
+const COMPACT_LABEL_WIDTH = 112;
+const LABEL_WIDTH = 126;
+/** Border and padding on both sides of a card label. */
+const TILE_INSET = 22;
+const PREFERRED_TABLET_TILE_WIDTH = 180;
+const MAX_CARD_COLUMN_COUNT = 5;
+const PREFERRED_PHRASE_WIDTH = 340;
+
+export interface Layout {
+  /** Width of wide content between the screen paddings. */
+  contentWidth: number;
+  isCompact: boolean;
+  /** Headers scroll with the content, and side-by-side controls stack. */
+  isLargeText: boolean;
+  isTablet: boolean;
+  /** Seven board columns fit with every label unbroken. */
+  isWide: boolean;
+  isShort: boolean;
+  cardColumnCount: number;
+  phraseColumnCount: number;
+  hasCompactCardLabels: boolean;
+}
+
+/** Breakpoints apply to `width / fontScale`, so large text gets the layout of a narrower screen. */
+export function calculateLayout(width: number, height: number, fontScale: number): Layout {
+  const textScale = Math.max(fontScale, 1);
+  const scaledWidth = width / textScale;
+  const contentWidth = Math.min(width - 2 * SCREEN_PADDING, CONTENT_WIDTHS.wide);
+  const countColumns = (minWidth: number): number =>
+    Math.max(1, Math.floor((contentWidth + GRID_GAP) / (minWidth + GRID_GAP)));
+
+  const phoneColumnCount = Math.min(2, countColumns(COMPACT_LABEL_WIDTH * textScale + TILE_INSET));
+  const tabletColumnCount = Math.min(
+    MAX_CARD_COLUMN_COUNT,
+    countColumns(PREFERRED_TABLET_TILE_WIDTH * textScale),
+  );
+  const cardColumnCount = Math.max(phoneColumnCount, tabletColumnCount);
+  return {
+    contentWidth,
+    isCompact: scaledWidth < COMPACT_BREAKPOINT,
+    isLargeText: scaledWidth < LARGE_TEXT_BREAKPOINT,
+    isTablet: scaledWidth >= TABLET_BREAKPOINT,
+    isWide: scaledWidth >= WIDE_BREAKPOINT,
+    isShort: height / textScale < 700,
+    cardColumnCount,
+    phraseColumnCount: countColumns(PREFERRED_PHRASE_WIDTH * textScale),
+    hasCompactCardLabels: countColumns(LABEL_WIDTH * textScale + TILE_INSET) < cardColumnCount,
+  };
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  const { left, right } = useSafeAreaInsets();
+  return calculateLayout(width - left - right, height, fontScale);
+}

@@ -1,0 +1,83 @@
+import { isParticipantListValid, removeUnusedParticipants } from "./participants";
+import { type Draft, getSelections, MAX_SELECTION_COUNT } from "./session";
+import { CARD_STEPS } from "./steps";
+import { isBlank } from "./text";
+
+/** One screen of the flow: the participant list, the situation, one participant's turn at a step, or the board. */
+type Position = Pick<Draft, "screen" | "currentStep" | "currentParticipantId">;
+
+/** Returns a string that differs between any two positions of a draft. */
+export function getPositionKey({ screen, currentStep, currentParticipantId }: Position): string {
+  if (screen !== "step") return screen;
+  return currentStep === 1 ? "situation" : `${currentStep}/${currentParticipantId}`;
+}
+
+export function canGoForward(draft: Draft): boolean {
+  if (draft.screen === "participants")
+    return isParticipantListValid(removeUnusedParticipants(draft).participants);
+  return draft.screen === "step" && isPositionComplete(draft, draft);
+}
+
+export function canGoBack(draft: Draft): boolean {
+  return getPositionIndex(draft) > 0;
+}
+
+/** Leaving the participant list resumes at the first incomplete turn; any other screen leads to its successor. */
+export function goForward(draft: Draft): Draft {
+  if (!canGoForward(draft)) return draft;
+  if (draft.screen === "participants") return moveToPosition(removeUnusedParticipants(draft), Infinity);
+  return moveToPosition(draft, getPositionIndex(draft) + 1);
+}
+
+export function goBack(draft: Draft): Draft {
+  return canGoBack(draft) ? moveToPosition(draft, getPositionIndex(draft) - 1) : draft;
+}
+
+/** Moves a draft from storage or from a file back to its first incomplete position, if it is past it. */
+export function clampPosition(draft: Draft): Draft {
+  const positionIndex = getPositionIndex(draft);
+  return moveToPosition(draft, positionIndex === -1 ? Infinity : positionIndex);
+}
+
+export function getCurrentParticipantIndex(draft: Draft): number {
+  return draft.participants.findIndex(({ id }) => id === draft.currentParticipantId);
+}
+
+/** Moves to `positionIndex`, or to the first incomplete position if that comes earlier. */
+function moveToPosition(draft: Draft, positionIndex: number): Draft {
+  const positions = listPositions(draft);
+  const firstIncompleteIndex = positions.findIndex((position) => !isPositionComplete(draft, position));
+  return { ...draft, ...positions[Math.min(positionIndex, firstIncompleteIndex)] };
+}
+
+function getPositionIndex(draft: Draft): number {
+  return listPositions(draft).map(getPositionKey).indexOf(getPositionKey(draft));
+}
+
+function listPositions({ mode, participants, currentParticipantId }: Draft): Position[] {
+  const firstId = participants[0]?.id ?? currentParticipantId;
+  const positions: Position[] = [];
+  if (mode === "collective")
+    positions.push({ screen: "participants", currentStep: 1, currentParticipantId: firstId });
+  positions.push({ screen: "step", currentStep: 1, currentParticipantId: firstId });
+  for (const currentStep of CARD_STEPS) {
+    for (const { id } of participants)
+      positions.push({ screen: "step", currentStep, currentParticipantId: id });
+  }
+  positions.push({ screen: "board", currentStep: 7, currentParticipantId: firstId });
+  return positions;
+}
+
+/** The board is never complete, so every draft has an incomplete position. */
+function isPositionComplete(draft: Draft, { screen, currentStep, currentParticipantId }: Position): boolean {
+  if (screen === "board") return false;
+  if (screen === "participants") return isParticipantListValid(draft.participants);
+  if (currentStep === 1) return !isBlank(draft.title);
+  const selections = getSelections(draft, currentStep, currentParticipantId);
+  const maxCount = currentStep === 7 ? 1 : MAX_SELECTION_COUNT;
+  return (
+    selections.length >= 1 &&
+    selections.length <= maxCount &&
+    selections.every(({ cardId, customText }) => cardId !== undefined || !isBlank(customText))
+  );
+}
