@@ -1,0 +1,163 @@
+import type * as z from "zod/mini";
+
+import { getLocalDate } from "@/domain/local-date";
+import type { CompletedSession, Draft, Session } from "@/domain/session";
+import { isBlank } from "@/domain/text";
+import { clampPosition } from "@/domain/turns";
+import type { PickedFile } from "@/services/services";
+
+import { ExportFileError } from "./export-file-error";
+import {
+  exportCollectionsSchema,
+  exportHeaderSchema,
+  type ParticipantRecord,
+  participantRecordSchema,
+  pinRecordSchema,
+  type SelectionRecord,
+  selectionRecordSchema,
+  type SessionRecord,
+  sessionRecordSchema,
+} from "./export-schemas";
+import { isSessionConsistent, SCHEMA_VERSION } from "./schemas";
+import type { ExportContent } from "./serialize-export";
+import { forEachInTimeSlices } from "./time-slices";
+
+export const MAX_EXPORT_FILE_BYTES = 100 * 1024 * 1024;
+
+/** Validates the whole file. Rejects with an `ExportFileError` at the first problem. */
+export async function parseExportFile(file: PickedFile): Promise<ExportContent> {
+  if (file.sizeInBytes > MAX_EXPORT_FILE_BYTES) throw new ExportFileError("tooLarge");
+  const collections = parseCollections(await file.readText());
+  const sessionRecords = await parseRecords("sessions", collections.sessions, sessionRecordSchema, "id");
+  const participants = await parseRecords(
+    "participants",
+    collections.participants,
+    participantRecordSchema,
+    "id",
+  );
+  const selections = await parseRecords("selections", collections.selections, selectionRecordSchema, "id");
+  const pins = await parseRecords("pins", collections.pins, pinRecordSchema, "cardId");
+  const selectionsBySessionId = groupBySession("selections", selections, sessionRecords);
+  const participantsBySessionId = groupBySession("participants", participants, sessionRecords);
+
+  const content: ExportContent = {
+    sessions: [],
+    draft: null,
+    pins: pins.map((pin) => ({ ...pin, sessionId: pin.sessionId ?? undefined })),
+  };
+  await forEachInTimeSlices(sessionRecords, (record, index) => {
+    const location = `sessions[${index}]`;
+    const session = toSession(
+      record,
+      participantsBySessionId.get(record.id),
+      selectionsBySessionId.get(record.id),
+    );
+    if (!isSessionConsistent(session)) throw new ExportFileError("inconsistentSession", location);
+    if (record.status === "completed") content.sessions.push(toCompletedSession(session, record, location));
+    else if (content.draft === null) content.draft = toDraft(session, record);
+    else throw new ExportFileError("multipleDrafts", location);
+  });
+  return content;
+}
+
+function parseCollections(text: string): z.infer<typeof exportCollectionsSchema> {
+  // `trim` also removes a byte order mark.
+  const json = parseJson(text.trim());
+  const header = exportHeaderSchema.safeParse(json);
+  if (!header.success) throw new ExportFileError("notAnExport");
+  if (header.data.schemaVersion > SCHEMA_VERSION) throw new ExportFileError("newerVersion");
+  const collections = exportCollectionsSchema.safeParse(json);
+  if (!collections.success) throw new ExportFileError("notAnExport");
+  return collections.data;
+}
+
+function parseJson(text: string): unknown {
+  if (text === "") throw new ExportFileError("empty");
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new ExportFileError(text.startsWith("{") ? "truncated" : "notAnExport");
+  }
+}
+
+async function parseRecords<Parsed>(
+  collectionName: string,
+  values: unknown[],
+  schema: z.ZodMiniType<Parsed>,
+  idField: keyof Parsed,
+): Promise<Parsed[]> {
+  const recordsById = new Map<unknown, Parsed>();
+  await forEachInTimeSlices(values, (value, index) => {
+    const result = schema.safeParse(value);
+    if (!result.success) {
+      const fieldPath = result.error.issues[0]?.path ?? [];
+      throw new ExportFileError("invalidField", [`${collectionName}[${index}]`, ...fieldPath].join("."));
+    }
+    if (recordsById.has(result.data[idField]))
+      throw new ExportFileError("repeatedId", `${collectionName}[${index}]`);
+    recordsById.set(result.data[idField], result.data);
+  });
+  return [...recordsById.values()];
+}
+
+function groupBySession<Child extends { sessionId: string }>(
+  collectionName: string,
+  children: Child[],
+  sessions: SessionRecord[],
+): Map<string, Child[]> {
+  const groups = new Map<string, Child[]>(sessions.map(({ id }) => [id, []]));
+  children.forEach((child, index) => {
+    const group = groups.get(child.sessionId);
+    if (group === undefined) throw new ExportFileError("missingSession", `${collectionName}[${index}]`);
+    group.push(child);
+  });
+  return groups;
+}
+
+function toSession(
+  { id, mode, title, description, createdAt, updatedAt }: SessionRecord,
+  participants: ParticipantRecord[] = [],
+  selections: SelectionRecord[] = [],
+): Session {
+  return {
+    id,
+    mode,
+    title,
+    description: description ?? "",
+    participants: participants
+      .sort((first, second) => first.order - second.order)
+      .map((record, index) => ({ id: record.id, name: record.name, colorIndex: record.colorIndex ?? index })),
+    selections: selections.map((record) => ({
+      id: record.id,
+      participantId: record.participantId,
+      step: record.step,
+      cardId: record.cardId ?? undefined,
+      customText: record.customText ?? undefined,
+      note: record.note ?? undefined,
+      createdAt: record.createdAt,
+    })),
+    createdAt,
+    updatedAt,
+  };
+}
+
+function toCompletedSession(session: Session, record: SessionRecord, location: string): CompletedSession {
+  const { completedAt, completedLocalDate } = record;
+  if (!completedAt) throw new ExportFileError("invalidField", `${location}.completedAt`);
+  if (isBlank(session.title)) throw new ExportFileError("invalidField", `${location}.title`);
+  return {
+    ...session,
+    completedAt,
+    completedLocalDate: completedLocalDate ?? getLocalDate(new Date(completedAt)),
+  };
+}
+
+function toDraft(session: Session, record: SessionRecord): Draft {
+  return clampPosition({
+    ...session,
+    screen: record.screen ?? "step",
+    currentStep: record.currentStep,
+    currentParticipantId: record.currentParticipantId ?? session.participants[0]?.id ?? "",
+    hasSeenUrgentCareNotice: record.hasSeenUrgentCareNotice ?? false,
+  });
+}

@@ -1,0 +1,34 @@
+import type { Services } from "@/services/services";
+import { createTaskQueue } from "@/storage/task-queue";
+
+import type { StorageContext } from "./document-store";
+import { createDraftStore, type DraftStore } from "./draft-store";
+import { createHistoryStore, type HistoryStore } from "./history-store";
+import { createPinsStore, type PinsStore } from "./pins-store";
+import { createPreferencesStore, type PreferencesStore } from "./preferences-store";
+import { createRemindersStore, type RemindersStore } from "./reminders-store";
+
+export interface Stores {
+  services: Services;
+  storageContext: StorageContext;
+  preferences: PreferencesStore;
+  draft: DraftStore;
+  pins: PinsStore;
+  reminders: RemindersStore;
+  history: HistoryStore;
+}
+
+export function createStores(services: Services): Stores {
+  const storageContext = { storage: services.storage, writeQueue: createTaskQueue() };
+  const preferences = createPreferencesStore(storageContext);
+  const history = createHistoryStore(storageContext);
+  return {
+    services,
+    storageContext,
+    preferences,
+    history,
+    draft: createDraftStore(storageContext, history),
+    pins: createPinsStore(storageContext),
+    reminders: createRemindersStore(storageContext, services.notifier, preferences),
+  };
+}

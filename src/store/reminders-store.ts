@@ -1,0 +1,93 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from "@/domain/settings";
+import { getTranslator } from "@/i18n/translator";
+import type { Notifier } from "@/services/services";
+import { DOCUMENT_KEYS } from "@/storage/keys";
+import { reminderSettingsSchema } from "@/storage/schemas";
+import { createTaskQueue } from "@/storage/task-queue";
+
+import { createDocumentStore, type DocumentStore, type StorageContext } from "./document-store";
+import type { PreferencesStore } from "./preferences-store";
+
+export type ReminderProblem = "permissionDenied" | "scheduleFailed" | "cancelFailed" | "noWeekday";
+
+export interface RemindersStore extends DocumentStore<ReminderSettings> {
+  /** Why the last change was refused or reverted. It is not stored. */
+  problem: StoreApi<ReminderProblem | null>;
+  update(changes: Partial<Omit<ReminderSettings, "notificationIds">>): Promise<void>;
+  /** Applies the stored settings again, in the current language and time zone, without prompting. */
+  reschedule(): Promise<void>;
+  /** Cancels every notification after the scheduling under way. Rejects if that fails. */
+  cancelNotifications(): Promise<void>;
+}
+
+export function createRemindersStore(
+  context: StorageContext,
+  notifier: Notifier,
+  preferences: PreferencesStore,
+): RemindersStore {
+  const store = createDocumentStore(context, {
+    key: DOCUMENT_KEYS.reminders,
+    schema: reminderSettingsSchema,
+    defaultValue: DEFAULT_REMINDER_SETTINGS,
+  });
+  const problem = createStore<ReminderProblem | null>(() => null);
+  const notifierQueue = createTaskQueue();
+
+  function setSettings(changes: Partial<ReminderSettings>): void {
+    void store.setValue({ ...store.getState().value, ...changes });
+  }
+
+  function disableReminders(cause: ReminderProblem): void {
+    setSettings({ enabled: false, notificationIds: [] });
+    problem.setState(cause);
+  }
+
+  async function scheduleNotifications(shouldPrompt: boolean): Promise<void> {
+    const { t } = getTranslator(preferences.getLanguage());
+    const notificationIds: string[] = [];
+    try {
+      await notifier.cancelAll();
+      await notifier.setChannelName(t("reminders.title"));
+      const permission = await (shouldPrompt ? notifier.requestPermission() : notifier.getPermission());
+      if (permission === "denied") return disableReminders("permissionDenied");
+      const { weekdays, time } = store.getState().value;
+      for (const weekday of weekdays) {
+        notificationIds.push(await notifier.schedule(weekday, time, t("reminders.notification")));
+      }
+      setSettings({ notificationIds });
+    } catch {
+      await Promise.allSettled(notificationIds.map((id) => notifier.cancel(id)));
+      disableReminders("scheduleFailed");
+    }
+  }
+
+  async function applySettings(shouldPrompt: boolean): Promise<void> {
+    const { enabled, notificationIds } = store.getState().value;
+    if (enabled) return scheduleNotifications(shouldPrompt);
+    try {
+      await notifier.cancelAll();
+      if (notificationIds.length > 0) setSettings({ notificationIds: [] });
+    } catch {
+      if (notificationIds.length > 0) problem.setState("cancelFailed");
+    }
+  }
+
+  return {
+    ...store,
+    problem,
+    async update(changes) {
+      const { enabled, weekdays } = { ...store.getState().value, ...changes };
+      if (enabled && weekdays.length === 0) return problem.setState("noWeekday");
+      problem.setState(null);
+      setSettings(changes);
+      await notifierQueue.run(() => applySettings(changes.enabled === true));
+    },
+    async reschedule() {
+      // After a failed read the settings are unknown, so the scheduled notifications stay as they are.
+      if (store.getState().readProblem !== "failed") await notifierQueue.run(() => applySettings(false));
+    },
+    cancelNotifications: () => notifierQueue.run(() => notifier.cancelAll()),
+  };
+}
