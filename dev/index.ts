@@ -8,10 +8,12 @@ import { registerApp } from "@/register-app";
 import { createDeviceServices } from "@/services/device/create-device-services";
 
 import { createBrowserServices } from "./stand-ins/create-browser-services";
+import { installBrowserApis } from "./stand-ins/install-browser-apis";
 
 if (Platform.OS === "web") {
   document.documentElement.style.backgroundColor = colors.background;
   document.documentElement.style.colorScheme = "dark";
+  installBrowserApis();
   registerApp(createBrowserServices(new URLSearchParams(window.location.search)));
 } else {
   registerApp(createDeviceServices());

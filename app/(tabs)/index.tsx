@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Orb } from "@/components/orb/orb";
+import { ReadProblemNotice } from "@/components/read-problem-notice";
+import { ScreenBody } from "@/components/screen/screen-body";
+import { ScreenFrame } from "@/components/screen/screen-frame";
+import { ScreenTitle } from "@/components/screen-title";
+import { useLayout } from "@/design-system/layout";
+import { BrandHeader } from "@/features/home/brand-header";
+import { DraftBanner } from "@/features/home/draft-banner";
+import { PracticeSummary } from "@/features/home/practice-summary";
+import { StartButton } from "@/features/home/start-button";
+import { Welcome } from "@/features/home/welcome";
+import { useTranslator } from "@/i18n/use-translator";
+import { useDraft, useHistory } from "@/store/stores-provider";
+
+export default function HomeScreen(): ReactElement {
+  const { t } = useTranslator();
+  const { isWide, isTablet, isShort } = useLayout();
+  const hasDraft = useDraft(() => true) ?? false;
+  const hasSessions = useHistory(({ sessionKeys }) => sessionKeys.length > 0);
+  const isEmpty = !hasDraft && !hasSessions;
+  const hasTwoColumns = isWide && hasSessions;
+  const phoneOrbSize = isShort ? 130 : isEmpty ? 230 : 200;
+  return (
+    <ScreenFrame>
+      <ScreenBody header={<BrandHeader />} width={hasTwoColumns ? "wide" : "narrow"} isCentered={isTablet}>
+        <ReadProblemNotice />
+        <View className={hasTwoColumns ? "flex-row items-center gap-16 px-10" : "gap-4"}>
+          <View className={hasTwoColumns ? "flex-1 gap-4" : "gap-4"}>
+            <Orb size={isTablet ? 290 : phoneOrbSize} />
+            {isEmpty ? (
+              <Welcome />
+            ) : (
+              <>
+                <ScreenTitle title={t(hasDraft ? "home.draftTitle" : "home.title")} isCentered />
+                <DraftBanner />
+                <StartButton label={t("home.start")} />
+              </>
+            )}
+          </View>
+          {hasSessions && (
+            <View className={hasTwoColumns ? "flex-1" : ""}>
+              <PracticeSummary />
+            </View>
+          )}
+        </View>
+      </ScreenBody>
+    </ScreenFrame>
+  );
+}

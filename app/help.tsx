@@ -1,0 +1,46 @@
+import { getLocales } from "expo-localization";
+import { type ReactElement, useState } from "react";
+
+import { InfoRow } from "@/components/info-row";
+import { Panel } from "@/components/panel";
+import { ScreenBody } from "@/components/screen/screen-body";
+import { ScreenFrame } from "@/components/screen/screen-frame";
+import { ScreenHeader } from "@/components/screen/screen-header";
+import { ScreenTitle } from "@/components/screen-title";
+import { SUPPORT_REGIONS } from "@/content/support-lines";
+import { PhoneNumberPanel } from "@/features/crisis-support/phone-number-panel";
+import { RegionPicker } from "@/features/crisis-support/region-picker";
+import { useTranslator } from "@/i18n/use-translator";
+
+export default function HelpScreen(): ReactElement {
+  const { t, language } = useTranslator();
+  const [regionCode, setRegionCode] = useState(() => getLocales()[0].regionCode);
+  const region = SUPPORT_REGIONS.find(({ code }) => code === regionCode);
+  return (
+    <ScreenFrame hue="aqua">
+      {/* The key scrolls back to the numbers, and clears a dialling error, when the region changes. */}
+      <ScreenBody key={regionCode} header={<ScreenHeader />}>
+        <ScreenTitle title={t("help.title")} body={t("help.notice")} isSmall />
+        {region ? (
+          <>
+            <PhoneNumberPanel
+              name={`${t("help.emergency")} · ${region.name[language]}`}
+              phoneNumber={region.emergencyNumber}
+              isEmergency
+            />
+            <PhoneNumberPanel
+              name={`${t("help.supportLine")} · ${region.name[language]}`}
+              hint={t("help.supportLineHint")}
+              phoneNumber={region.supportNumber}
+            />
+          </>
+        ) : (
+          <Panel className="p-4">
+            <InfoRow icon="call-outline" title={t("help.emergency")} body={t("help.unlisted")} />
+          </Panel>
+        )}
+        <RegionPicker regionCode={region?.code} onChange={setRegionCode} />
+      </ScreenBody>
+    </ScreenFrame>
+  );
+}

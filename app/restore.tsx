@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/button";
+import { navigateBack } from "@/components/navigation";
+import { ScreenBody } from "@/components/screen/screen-body";
+import { ScreenFooter } from "@/components/screen/screen-footer";
+import { ScreenFrame } from "@/components/screen/screen-frame";
+import { ScreenHeader } from "@/components/screen/screen-header";
+import { ScreenTitle } from "@/components/screen-title";
+import { RestoreStatus } from "@/features/settings/restore-status";
+import { useRestore } from "@/features/settings/use-restore";
+import { useTranslator } from "@/i18n/use-translator";
+import { isRestorePlanEmpty } from "@/store/export-actions";
+
+export default function RestoreScreen(): ReactElement {
+  const { t } = useTranslator();
+  const { state, chooseFile, restorePlan } = useRestore();
+  const isBusy = state.stage === "checking" || state.stage === "restoring";
+  const plan = state.stage === "preview" && !isRestorePlanEmpty(state.plan) ? state.plan : undefined;
+  return (
+    <ScreenFrame hue="mint">
+      <ScreenBody header={<ScreenHeader />}>
+        <ScreenTitle title={t("restore.title")} body={t("restore.body")} />
+        <RestoreStatus state={state} />
+      </ScreenBody>
+      <ScreenFooter>
+        {plan && <Button label={t("restore.action")} onPress={() => void restorePlan(plan)} />}
+        {state.stage === "done" ? (
+          <Button label={t("common.done")} onPress={navigateBack} />
+        ) : (
+          <Button
+            label={t(
+              state.stage === "preview" || state.stage === "rejected"
+                ? "restore.chooseAnother"
+                : "restore.choose",
+            )}
+            variant={plan ? "outline" : "primary"}
+            icon="document-outline"
+            isDisabled={isBusy}
+            onPress={() => void chooseFile()}
+          />
+        )}
+      </ScreenFooter>
+    </ScreenFrame>
+  );
+}

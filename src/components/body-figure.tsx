@@ -1,0 +1,84 @@
+import { type ReactElement, useId } from "react";
+import Svg, { Circle, Defs, Ellipse, G, Path, RadialGradient, Stop } from "react-native-svg";
+
+import { findCard } from "@/content/cards";
+import { colors, hues } from "@/design-system/tokens";
+import type { Selection } from "@/domain/session";
+
+export const FIGURE_ASPECT_RATIO = 100 / 220;
+
+/** The right half of the body; the left half is its mirror image. */
+const HALF_BODY_PATH =
+  "M49.5 28H55C55 36 56 39 60 40.5C66 42.5 72 43 75 49C78 56 79 68 81 78C83 88 86 100 88 110C90 114 92 120 90 125C88 128 84 126 83 121C82 117 82 113 81 111C78 102 74 92 72 82C71 76 70 70 68.5 65C67.5 74 66 82 66 90C66 98 70 106 70 118C70 132 67 146 66 158C66 168 67 174 65 186C64 194 62 200 62 205C63 209 67 212 66 215C63 217 56 217 55 214C54 208 55 203 55 198C54 186 53 176 54 164C54 150 52 136 50.8 124L49.5 123Z";
+
+type Spot = [x: number, y: number, radius: number];
+
+/** Where each group of the sensation deck glows. The whole body glows as a fill instead. */
+const REGION_SPOTS: Record<string, Spot[]> = {
+  head: [[50, 18, 18]],
+  throat: [[50, 38, 13]],
+  chest: [[50, 62, 23]],
+  belly: [[50, 97, 22]],
+  limbs: [
+    [18, 100, 14],
+    [82, 100, 14],
+    [40, 166, 15],
+    [60, 166, 15],
+  ],
+};
+
+const WHOLE_BODY_REGION = "whole-body";
+
+/** Returns the sensation groups of `selections`. */
+export function getBodyRegions(selections: Selection[]): string[] {
+  return selections.flatMap(({ cardId }) => findCard(cardId)?.group?.id ?? []);
+}
+
+interface BodyFigureProps {
+  height: number;
+  glowingRegions: string[];
+  /** Marks every region with a dot, and rings the one whose id this is. */
+  filterRegion?: string;
+}
+
+export function BodyFigure({ height, glowingRegions, filterRegion }: BodyFigureProps): ReactElement {
+  const glowId = useId();
+  const isWholeBodyGlowing = glowingRegions.includes(WHOLE_BODY_REGION);
+  const idleColor = filterRegion === WHOLE_BODY_REGION ? colors.controlBorder : colors.figure;
+  return (
+    <Svg aria-hidden width={height * FIGURE_ASPECT_RATIO} height={height} viewBox="0 0 100 220">
+      <Defs>
+        <RadialGradient id={glowId}>
+          <Stop offset="0" stopColor={hues.gold.light} />
+          <Stop offset="0.35" stopColor={hues.coral.deep} stopOpacity={0.85} />
+          <Stop offset="1" stopColor={hues.coral.deep} stopOpacity={0} />
+        </RadialGradient>
+      </Defs>
+      <Silhouette color={idleColor} />
+      {isWholeBodyGlowing && <Silhouette color={hues.coral.deep} opacity={0.55} />}
+      {Object.entries(REGION_SPOTS).flatMap(([region, spots]) =>
+        spots.map(([cx, cy, radius]) => (
+          <G key={`${cx}/${cy}`}>
+            {glowingRegions.includes(region) && (
+              <Circle cx={cx} cy={cy} r={radius} fill={`url(#${glowId})`} />
+            )}
+            {filterRegion !== undefined && <Circle cx={cx} cy={cy} r={2.2} fill={colors.textSecondary} />}
+            {filterRegion === region && (
+              <Circle cx={cx} cy={cy} r={7.5} fill="none" stroke={colors.text} strokeWidth={1.5} />
+            )}
+          </G>
+        )),
+      )}
+    </Svg>
+  );
+}
+
+function Silhouette({ color, opacity = 1 }: { color: string; opacity?: number }): ReactElement {
+  return (
+    <G fill={color} opacity={opacity}>
+      <Ellipse cx="50" cy="18" rx="11.5" ry="14" />
+      <Path d={HALF_BODY_PATH} />
+      <Path d={HALF_BODY_PATH} transform="matrix(-1 0 0 1 100 0)" />
+    </G>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/empty-state";
+import { NoMatchState } from "@/components/no-match-state";
+import { ScreenList } from "@/components/screen/screen-list";
+import type { Card } from "@/content/card";
+import { useLayout } from "@/design-system/layout";
+import { isBlank } from "@/domain/text";
+import { useTranslator } from "@/i18n/use-translator";
+
+interface CardGridProps {
+  cards: Card[];
+  header: ReactElement;
+  query: string;
+  renderCard: (card: Card) => ReactElement;
+  onClearQuery: () => void;
+}
+
+/** Without a query only the Pinned filter can be empty. */
+export function CardGrid({ cards, header, query, renderCard, onClearQuery }: CardGridProps): ReactElement {
+  const { t } = useTranslator();
+  const { cardColumnCount, phraseColumnCount } = useLayout();
+  const hasOnlyPhrases = cards.length > 0 && cards.every(isPhrase);
+  return (
+    <ScreenList
+      items={cards}
+      columnCount={hasOnlyPhrases ? phraseColumnCount : cardColumnCount}
+      getKey={getCardId}
+      getType={getTileType}
+      getSpan={(card) => (isPhrase(card) && !hasOnlyPhrases ? Math.min(2, cardColumnCount) : 1)}
+      renderItem={renderCard}
+      header={header}
+      emptyState={
+        isBlank(query) ? (
+          <EmptyState
+            icon="bookmark-outline"
+            title={t("cards.emptyPinnedTitle")}
+            body={t("cards.emptyPinned")}
+          />
+        ) : (
+          <NoMatchState subject="cards" onClear={onClearQuery} />
+        )
+      }
+    />
+  );
+}
+
+function isPhrase(card: Card): boolean {
+  return card.deck === "phrase";
+}
+
+function getCardId(card: Card): string {
+  return card.id;
+}
+
+function getTileType(card: Card): string {
+  return isPhrase(card) ? "phrase" : "artwork";
+}

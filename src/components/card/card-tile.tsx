@@ -1,0 +1,103 @@
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Icon, type IconName } from "@/components/icon";
+import type { Card } from "@/content/card";
+import { useLayout } from "@/design-system/layout";
+import { colors, hues } from "@/design-system/tokens";
+import { useTranslator } from "@/i18n/use-translator";
+
+import { getArtwork } from "./card-appearance";
+import { CardArtwork } from "./card-artwork";
+import { type CardAction, CardPressable } from "./card-pressable";
+import { PhraseFace } from "./phrase-face";
+import { useCardPin } from "./use-card-pin";
+
+interface CardTileProps {
+  card: Card;
+  role: "button" | "checkbox" | "radio";
+  isSelected?: boolean;
+  /** The session in which a long press pins the card. */
+  sessionId?: string;
+  hidesEarlierPins?: boolean;
+  /** Offered to screen readers beside pinning. */
+  extraAction?: CardAction;
+  onPress: (card: Card) => void;
+}
+
+export function CardTile({
+  card,
+  role,
+  isSelected,
+  sessionId,
+  hidesEarlierPins,
+  extraAction,
+  onPress,
+}: CardTileProps): ReactElement {
+  const { t, language } = useTranslator();
+  const { isPinned, pinAction } = useCardPin(card, sessionId, hidesEarlierPins);
+  const label = `${card.label[language].replace(/\.$/, "")}. ${card.description[language]}`;
+  const idleClasses =
+    card.deck === "phrase" ? "border-transparent bg-transparent" : "border-border bg-surface";
+  return (
+    <CardPressable
+      gestureTestId={card.id}
+      role={role}
+      label={isPinned ? `${label} ${t("cards.pinnedState")}` : label}
+      isChecked={isSelected}
+      longPressAction={pinAction}
+      extraAction={extraAction}
+      onPress={() => onPress(card)}
+    >
+      <View
+        className={`grow rounded-card border-2 ${isSelected ? "border-text bg-surfaceSelected" : idleClasses}`}
+      >
+        <CardFace card={card} />
+        {isPinned && <Badge icon="bookmark" color={hues.gold.light} className="left-2.5" />}
+        {isSelected && <Badge icon="checkmark" color={colors.text} className="right-2.5" />}
+      </View>
+    </CardPressable>
+  );
+}
+
+const CardFace = memo(function CardFace({ card }: { card: Card }): ReactElement {
+  const { language } = useTranslator();
+  const { hasCompactCardLabels, isTablet } = useLayout();
+  if (card.deck === "phrase") {
+    return (
+      <View className="grow p-0.5">
+        <PhraseFace cardId={card.id} text={card.label[language]} description={card.description[language]} />
+      </View>
+    );
+  }
+  return (
+    <View className="p-1">
+      <CardArtwork {...getArtwork(card.id)} height={isTablet ? 112 : 88} />
+      <AppText variant={hasCompactCardLabels ? "compactCardLabel" : "cardLabel"} className="px-[5px] pt-2">
+        {card.label[language]}
+      </AppText>
+      <AppText variant="small" tone="secondary" className="px-[5px] pb-1.5 pt-0.5">
+        {card.description[language]}
+      </AppText>
+    </View>
+  );
+});
+
+function Badge({
+  icon,
+  color,
+  className,
+}: {
+  icon: IconName;
+  color: string;
+  className: string;
+}): ReactElement {
+  return (
+    <View
+      className={`absolute top-2.5 h-[26px] w-[26px] items-center justify-center rounded-pill bg-onPrimary ${className}`}
+    >
+      <Icon name={icon} size={15} color={color} />
+    </View>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { colors } from "@/design-system/tokens";
+
+import { useAnnouncement } from "./accessibility";
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  body: string;
+  /** A button that says what to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
+  useAnnouncement(title);
+  return (
+    <View className="w-full max-w-[360px] items-center gap-2 self-center py-6">
+      <View className="mb-2 rounded-pill bg-primary/5 p-3">
+        <View className="rounded-pill bg-primary/10 p-5">
+          <Icon name={icon} size={32} color={colors.primary} />
+        </View>
+      </View>
+      <AppText role="heading" variant="heading" className="text-center">
+        {title}
+      </AppText>
+      <AppText tone="secondary" className="text-center">
+        {body}
+      </AppText>
+      {children && <View className="mt-3 min-w-[200px] max-w-full">{children}</View>}
+    </View>
+  );
+}

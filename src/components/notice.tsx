@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { colors, hues } from "@/design-system/tokens";
+
+import { useAnnouncement } from "./accessibility";
+import { AppText } from "./app-text";
+import { Icon } from "./icon";
+
+interface NoticeProps {
+  message: string;
+  kind?: "error" | "information";
+  /** Text buttons. */
+  children?: ReactNode;
+}
+
+/** A message in response to something that just happened; screen readers announce it. */
+export function Notice({ message, kind = "error", children }: NoticeProps): ReactElement {
+  useAnnouncement(message);
+  const isError = kind === "error";
+  return (
+    <View
+      className={`rounded-field border bg-surfaceRaised px-3 ${isError ? "border-danger/50" : "border-border"}`}
+    >
+      <View accessible role="alert" className="flex-row gap-2 py-2.5">
+        <Icon
+          name={isError ? "alert-circle-outline" : "information-circle-outline"}
+          color={isError ? colors.danger : hues.gold.light}
+        />
+        <AppText variant="small" className="flex-1" maxFontSizeMultiplier={1.4}>
+          {message}
+        </AppText>
+      </View>
+      {children && <View className="-mt-3 flex-row flex-wrap justify-end gap-x-3">{children}</View>}
+    </View>
+  );
+}

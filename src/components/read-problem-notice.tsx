@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from "react";
+
+import { useTranslator } from "@/i18n/use-translator";
+import { discardUnreadableDocuments, retryAllReads } from "@/store/storage-actions";
+import { useHistory, useIsAnyDocument, useStores } from "@/store/stores-provider";
+
+import { ConfirmDialog } from "./confirm-dialog";
+import { Notice } from "./notice";
+import { TextButton } from "./text-button";
+
+/** Says that stored data could not be read, and offers to read it again. */
+export function ReadProblemNotice(): ReactElement | null {
+  const { t } = useTranslator();
+  const stores = useStores();
+  const unreadableCount = useHistory((history) => history.unreadableCount);
+  const hasKeyListFailed = useHistory((history) => history.hasKeyListFailed);
+  const hasDocumentProblem = useIsAnyDocument(({ readProblem }) => readProblem !== null);
+  const canDiscard = useIsAnyDocument(({ readProblem }) => readProblem === "failed");
+  const [dismissedMessage, setDismissedMessage] = useState<string>();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  const message = [
+    (hasDocumentProblem || hasKeyListFailed) && t("storage.readProblem"),
+    unreadableCount > 0 && t("storage.unreadableSessions", { count: unreadableCount }),
+  ]
+    .filter(Boolean)
+    .join(" ");
+  if (message === "" || message === dismissedMessage) return null;
+
+  function discardUnreadableValues(): void {
+    setIsConfirmingDiscard(false);
+    void discardUnreadableDocuments(stores);
+  }
+
+  return (
+    <>
+      <Notice message={message}>
+        {canDiscard && (
+          <TextButton label={t("common.discard")} onPress={() => setIsConfirmingDiscard(true)} />
+        )}
+        <TextButton label={t("storage.dismiss")} onPress={() => setDismissedMessage(message)} />
+        <TextButton label={t("common.retry")} onPress={() => void retryAllReads(stores)} />
+      </Notice>
+      {isConfirmingDiscard && (
+        <ConfirmDialog
+          title={t("storage.discardTitle")}
+          body={t("storage.discardBody")}
+          actions={[{ label: t("common.discard"), variant: "danger", onPress: discardUnreadableValues }]}
+          onCancel={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
+
+import { ContentColumn } from "./content-column";
+
+const MIN_BOTTOM_PADDING = 12;
+
+/** Holds the main button, clear of the home indicator and above the keyboard. */
+export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    <View
+      className="-mt-6 rounded-t-panel border-t border-border bg-surface pt-3"
+      style={{ paddingBottom: isKeyboardVisible ? MIN_BOTTOM_PADDING : bottom + MIN_BOTTOM_PADDING }}
+    >
+      <ContentColumn className="gap-2">{children}</ContentColumn>
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import { router } from "expo-router";
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+
+import { useLayout } from "@/design-system/layout";
+import { colors, radii } from "@/design-system/tokens";
+import { getDayNumber } from "@/domain/local-date";
+import type { CompletedSession } from "@/domain/session";
+import { STEP_BY_DECK } from "@/domain/steps";
+import { formatLocalDate } from "@/i18n/format";
+import type { Translator } from "@/i18n/translator";
+import { useTranslator } from "@/i18n/use-translator";
+
+import { AppText } from "./app-text";
+import { CardFan } from "./card/card-fan";
+import { Icon } from "./icon";
+import { Panel } from "./panel";
+import { Touchable } from "./touchable";
+
+const THUMBNAIL_STEPS = [STEP_BY_DECK.feeling, STEP_BY_DECK.need, STEP_BY_DECK.emotion];
+
+interface SessionRowProps {
+  session: CompletedSession;
+  today: string;
+}
+
+export const SessionRow = memo(function SessionRow({ session, today }: SessionRowProps): ReactElement {
+  const translator = useTranslator();
+  const { isLargeText } = useLayout();
+  const details = `${formatSessionDate(session.completedLocalDate, today, translator)} · ${translator.t(`modes.${session.mode}`)}`;
+  const cardIds = THUMBNAIL_STEPS.map(
+    (step) => session.selections.find((selection) => selection.step === step)?.cardId,
+  );
+  return (
+    <Touchable
+      label={`${session.title}, ${details}`}
+      radius={radii.panel}
+      style={{ flexGrow: 1 }}
+      onPress={() => router.navigate(`/board/${session.id}`)}
+    >
+      <Panel className="min-h-[68px] grow flex-row items-center gap-3 p-3">
+        {!isLargeText && <CardFan cardIds={cardIds} size={36} overlap={0.45} />}
+        <View className="flex-1">
+          <AppText variant="bodyStrong">{session.title}</AppText>
+          <AppText variant="small" tone="secondary">
+            {details}
+          </AppText>
+        </View>
+        <Icon name="chevron-forward" size={18} color={colors.textMuted} />
+      </Panel>
+    </Touchable>
+  );
+});
+
+function formatSessionDate(localDate: string, today: string, { t, language }: Translator): string {
+  const ageInDays = getDayNumber(today) - getDayNumber(localDate);
+  if (ageInDays === 0) return t("common.today");
+  if (ageInDays === 1) return t("common.yesterday");
+  return formatLocalDate(localDate, ageInDays < 300 ? "dayMonth" : "dayMonthYear", language);
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { colors, hues, STEP_HUES } from "@/design-system/tokens";
+import type { Step } from "@/domain/steps";
+
+import { AppText } from "./app-text";
+
+interface StepBadgeProps {
+  step: Step;
+  size: number;
+  isUpcoming?: boolean;
+  hasHalo?: boolean;
+}
+
+export function StepBadge({ step, size, isUpcoming = false, hasHalo = false }: StepBadgeProps): ReactElement {
+  const { deep } = hues[STEP_HUES[step]];
+  return (
+    <View className="rounded-pill" style={hasHalo && { padding: 4, backgroundColor: `${deep}4D` }}>
+      <View
+        className="items-center justify-center rounded-pill border"
+        style={{
+          width: size,
+          height: size,
+          backgroundColor: isUpcoming ? colors.surface : deep,
+          borderColor: isUpcoming ? colors.figure : deep,
+        }}
+      >
+        <AppText
+          variant={size < 28 ? "caption" : "button"}
+          tone={isUpcoming ? "muted" : "onPrimary"}
+          allowFontScaling={false}
+        >
+          {step}
+        </AppText>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { colors, radii } from "@/design-system/tokens";
+
+import { AppText } from "./app-text";
+import { Icon, type IconName } from "./icon";
+import { Touchable } from "./touchable";
+
+interface TextButtonProps {
+  label: string;
+  icon?: IconName;
+  onPress: () => void;
+}
+
+export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElement {
+  return (
+    <Touchable label={label} radius={radii.field} style={{ flexShrink: 1 }} onPress={onPress}>
+      <View className="min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 px-1.5">
+        {icon && <Icon name={icon} size={18} color={colors.primary} />}
+        <AppText
+          variant="smallStrong"
+          tone="primary"
+          className="shrink text-center"
+          maxFontSizeMultiplier={1.6}
+        >
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}

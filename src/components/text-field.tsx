@@ -1,0 +1,69 @@
+import type { ReactElement } from "react";
+import { type TextInputProps, View } from "react-native";
+import { TextInput } from "react-native-paper";
+
+import { useLayout } from "@/design-system/layout";
+import { formatCount } from "@/i18n/format";
+import { useTranslator } from "@/i18n/use-translator";
+
+import { AppText } from "./app-text";
+import { FieldError } from "./field-error";
+import type { TextInputState } from "./use-autosaved-text";
+
+/** A multiline field scrolls inside a fixed height that fits above the keyboard, so its caret stays visible. */
+const MULTILINE_HEIGHTS = { short: 104, regular: 136 };
+
+interface TextFieldProps
+  extends
+    TextInputState,
+    Pick<TextInputProps, "placeholder" | "multiline" | "autoFocus" | "autoCapitalize" | "autoCorrect"> {
+  label: string;
+  /** Replaces `label` as the accessible name where the label alone is ambiguous. */
+  accessibleName?: string;
+  /** Shown before the label. */
+  leading?: ReactElement;
+}
+
+export function TextField({
+  label,
+  accessibleName = label,
+  leading,
+  errorMessage,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const { language } = useTranslator();
+  const { isShort } = useLayout();
+  const { value, maxLength, multiline } = inputProps;
+  const multilineStyle = {
+    height: MULTILINE_HEIGHTS[isShort ? "short" : "regular"],
+    paddingTop: 14,
+    paddingBottom: 14,
+  };
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <View className="shrink flex-row items-center gap-2">
+          {leading}
+          <AppText variant="smallStrong" className="shrink">
+            {label}
+          </AppText>
+        </View>
+        {maxLength !== undefined && (
+          <AppText variant="small" tone="muted">
+            {formatCount(value.length, language)} / {formatCount(maxLength, language)}
+          </AppText>
+        )}
+      </View>
+      <TextInput
+        mode="outlined"
+        aria-label={accessibleName}
+        keyboardAppearance="dark"
+        maxFontSizeMultiplier={2}
+        error={errorMessage !== undefined}
+        contentStyle={multiline && multilineStyle}
+        {...inputProps}
+      />
+      {errorMessage !== undefined && <FieldError message={errorMessage} />}
+    </View>
+  );
+}

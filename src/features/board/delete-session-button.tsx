@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+
+import { Button } from "@/components/button";
+import { ConfirmDialog } from "@/components/confirm-dialog";
+import { Notice } from "@/components/notice";
+import { useAsyncAction } from "@/components/use-async-action";
+import { useTranslator } from "@/i18n/use-translator";
+
+export function DeleteSessionButton({ onDelete }: { onDelete: () => Promise<void> }): ReactElement {
+  const { t } = useTranslator();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const deletion = useAsyncAction(onDelete);
+
+  function confirmDeletion(): void {
+    setIsConfirming(false);
+    deletion.run();
+  }
+
+  return (
+    <View className="w-full max-w-[400px] gap-2 self-center pt-4">
+      {deletion.hasFailed && <Notice message={t("board.deleteFailed")} />}
+      <Button
+        label={t("board.delete")}
+        variant="dangerOutline"
+        icon="trash-outline"
+        isBusy={deletion.isRunning}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmDialog
+          title={t("board.deleteTitle")}
+          body={t("board.deleteBody")}
+          actions={[{ label: t("common.delete"), variant: "danger", onPress: confirmDeletion }]}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </View>
+  );
+}

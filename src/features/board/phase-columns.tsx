@@ -1,0 +1,101 @@
+import { memo, type ReactElement, useCallback, useState } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Panel } from "@/components/panel";
+import { ParticipantTag } from "@/components/participant-tag";
+import { getSelections, type Participant } from "@/domain/session";
+import { type Step, STEPS } from "@/domain/steps";
+import { isBlank } from "@/domain/text";
+
+import { useBoard } from "./board-context";
+import { BoardFigure } from "./board-figure";
+import { BoardPhrase } from "./board-phrase";
+import { PhaseHeading } from "./phase-heading";
+import { PhaseReveal, useRevealedPhaseCount } from "./phase-reveal";
+import { SelectionTile } from "./selection-tile";
+
+type HeightListener = (participantId: string, step: Step, height: number) => void;
+
+/** Seven columns. Each participant's cards start at the same height in all of them, so they also read as a row. */
+export function PhaseColumns(): ReactElement {
+  const { session } = useBoard();
+  const revealedPhaseCount = useRevealedPhaseCount();
+  const [cellHeights, setCellHeights] = useState<Record<string, Partial<Record<Step, number>>>>({});
+  const recordHeight = useCallback<HeightListener>((participantId, step, height) => {
+    setCellHeights((heights) => ({
+      ...heights,
+      [participantId]: { ...heights[participantId], [step]: height },
+    }));
+  }, []);
+
+  function renderCells(step: Step): ReactElement[] {
+    return session.participants.map((participant) => (
+      <View
+        key={participant.id}
+        style={{ minHeight: Math.max(0, ...Object.values(cellHeights[participant.id] ?? {})) }}
+      >
+        <ParticipantCell step={step} participant={participant} onHeight={recordHeight} />
+      </View>
+    ));
+  }
+
+  return (
+    <View className="flex-row gap-2">
+      {STEPS.map((step) => (
+        <Panel key={step} testID={`phase-${step}`} className="flex-1 gap-2 p-2">
+          <PhaseHeading step={step} isInColumn />
+          {step <= revealedPhaseCount && (
+            <PhaseReveal>
+              {step === 1 ? (
+                <View className="gap-2 px-1">
+                  <AppText variant="compactCardLabel">{session.title}</AppText>
+                  {!isBlank(session.description) && (
+                    <AppText variant="small" tone="secondary">
+                      {session.description}
+                    </AppText>
+                  )}
+                </View>
+              ) : (
+                <View className="gap-4">{renderCells(step)}</View>
+              )}
+            </PhaseReveal>
+          )}
+        </Panel>
+      ))}
+    </View>
+  );
+}
+
+interface ParticipantCellProps {
+  step: Step;
+  participant: Participant;
+  onHeight: HeightListener;
+}
+
+const ParticipantCell = memo(function ParticipantCell({
+  step,
+  participant,
+  onHeight,
+}: ParticipantCellProps): ReactElement {
+  const { session } = useBoard();
+  const selections = getSelections(session, step, participant.id);
+  return (
+    <View
+      className="gap-2"
+      onLayout={({ nativeEvent }) => onHeight(participant.id, step, nativeEvent.layout.height)}
+    >
+      {session.mode === "collective" && (
+        <ParticipantTag participant={participant} participants={session.participants} />
+      )}
+      {selections.map((selection) =>
+        step === 7 ? (
+          <BoardPhrase key={selection.id} selection={selection} isCompact />
+        ) : (
+          <SelectionTile key={selection.id} selection={selection} />
+        ),
+      )}
+      {step === 3 && <BoardFigure selections={selections} />}
+    </View>
+  );
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Button } from "@/components/button";
+import { Notice } from "@/components/notice";
+import { Panel } from "@/components/panel";
+import { useAsyncAction } from "@/components/use-async-action";
+import { useTranslator } from "@/i18n/use-translator";
+import { useStores } from "@/store/stores-provider";
+
+interface PhoneNumberPanelProps {
+  name: string;
+  hint?: string;
+  phoneNumber: string;
+  isEmergency?: boolean;
+}
+
+export function PhoneNumberPanel({
+  name,
+  hint,
+  phoneNumber,
+  isEmergency,
+}: PhoneNumberPanelProps): ReactElement {
+  const { t } = useTranslator();
+  const { linkOpener } = useStores().services;
+  const dialing = useAsyncAction(() => linkOpener.dial(phoneNumber));
+  return (
+    <Panel className="gap-2 p-4">
+      <AppText role="heading" variant="bodyStrong">
+        {name}
+      </AppText>
+      {hint !== undefined && (
+        <AppText variant="small" tone="secondary">
+          {hint}
+        </AppText>
+      )}
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <AppText selectable variant="title">
+          {phoneNumber}
+        </AppText>
+        <Button
+          label={t("help.call")}
+          accessibleName={t("help.callNumber", { name, number: phoneNumber })}
+          icon="call"
+          variant={isEmergency ? "danger" : "primary"}
+          onPress={dialing.run}
+        />
+      </View>
+      {dialing.hasFailed && <Notice message={t("help.dialFailed", { number: phoneNumber })} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,102 @@
+import { type ReactElement, useMemo } from "react";
+import { View } from "react-native";
+import { BarChart } from "react-native-chart-kit/v2";
+import { Rect } from "react-native-svg";
+
+import { AppText } from "@/components/app-text";
+import { Panel } from "@/components/panel";
+import { useFirstWeekday } from "@/components/use-first-weekday";
+import { useToday } from "@/components/use-today";
+import { useLayout } from "@/design-system/layout";
+import { colors, fontFamilies, hues } from "@/design-system/tokens";
+import { countSessionsByWeek } from "@/domain/progress";
+import type { CompletedSession } from "@/domain/session";
+import { formatLocalDate } from "@/i18n/format";
+import { useTranslator } from "@/i18n/use-translator";
+
+const CHART_HEIGHT = 150;
+/** The panel's border and horizontal padding around the chart. */
+const CHART_INSET = 2;
+const EMPTY_BAR_HEIGHT = 4;
+const MIN_AXIS_MAXIMUM = 3;
+
+const CHART_THEME = {
+  background: colors.transparent,
+  plotBackground: colors.transparent,
+  axis: colors.transparent,
+  text: colors.textSecondary,
+  mutedText: colors.textSecondary,
+  typography: { fontFamily: fontFamilies.semibold, axisLabelSize: 12 },
+};
+
+export function WeekChart({ sessions }: { sessions: CompletedSession[] }): ReactElement {
+  const { t, language } = useTranslator();
+  const { contentWidth } = useLayout();
+  const today = useToday();
+  const firstWeekday = useFirstWeekday();
+  const weeks = useMemo(
+    () => countSessionsByWeek(sessions, today, firstWeekday),
+    [sessions, today, firstWeekday],
+  );
+  const counts = weeks.map(({ sessionCount }) => sessionCount);
+  const dates = weeks.map(({ weekStart }) => formatLocalDate(weekStart, "dayMonth", language));
+  const textEquivalent = counts
+    .map((count, index) =>
+      t("progress.weekTotal", { date: dates[index] ?? "", sessions: t("common.sessionCount", { count }) }),
+    )
+    .join(". ");
+
+  return (
+    <Panel className="py-4">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 px-4">
+        <AppText role="heading" variant="heading">
+          {t("progress.weeks")}
+        </AppText>
+        <AppText variant="small" tone="secondary">
+          {t("common.sessionCount", { count: counts.reduce((sum, count) => sum + count) })}
+        </AppText>
+      </View>
+      <View accessible role="img" aria-label={textEquivalent}>
+        <View aria-hidden>
+          <BarChart
+            data={weeks.map((week) => ({ ...week }))}
+            xKey="weekStart"
+            yKey="sessionCount"
+            width={contentWidth - CHART_INSET}
+            height={CHART_HEIGHT}
+            theme={CHART_THEME}
+            yDomain={[0, Math.max(MIN_AXIS_MAXIMUM, ...counts) * 1.1]}
+            showValuesOnTopOfBars
+            showHorizontalGridLines={false}
+            showXAxisLabels={false}
+            showYAxisLabels={false}
+            formatYLabel={(count) => (count === 0 ? "" : String(count))}
+            renderBar={({ bar }) => {
+              const height = Math.max(bar.height, EMPTY_BAR_HEIGHT);
+              const { deep } = bar.dataIndex === weeks.length - 1 ? hues.gold : hues.lilac;
+              const fill = bar.value === 0 ? colors.figure : deep;
+              return (
+                <Rect
+                  x={bar.x}
+                  y={bar.baselineY - height}
+                  width={bar.width}
+                  height={height}
+                  rx={Math.min(7, height / 2)}
+                  fill={fill}
+                />
+              );
+            }}
+          />
+        </View>
+        <View className="flex-row flex-wrap justify-between px-4">
+          <AppText variant="small" tone="secondary">
+            {dates[0]}
+          </AppText>
+          <AppText variant="small" tone="secondary">
+            {t("progress.thisWeek")}
+          </AppText>
+        </View>
+      </View>
+    </Panel>
+  );
+}

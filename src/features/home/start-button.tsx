@@ -1,0 +1,51 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
+
+import { Button } from "@/components/button";
+import { ConfirmDialog } from "@/components/confirm-dialog";
+import { useTranslator } from "@/i18n/use-translator";
+import { retryDocuments } from "@/store/storage-actions";
+import { useStores } from "@/store/stores-provider";
+
+/** Only one draft may exist, so an existing or unreadable one has to be continued or discarded first. */
+export function StartButton({ label }: { label: string }): ReactElement {
+  const { t } = useTranslator();
+  const stores = useStores();
+  const hasDraft = useStore(stores.draft, ({ value }) => value !== null);
+  const isDraftUnreadable = useStore(stores.draft, ({ readProblem }) => readProblem === "failed");
+  const [isAsking, setIsAsking] = useState(false);
+
+  function openSession(): void {
+    setIsAsking(false);
+    router.navigate("/session");
+  }
+
+  function discardAndStart(): void {
+    void (isDraftUnreadable ? stores.draft.discardUnreadableValue() : stores.draft.discard());
+    openSession();
+  }
+
+  return (
+    <>
+      <Button
+        label={label}
+        variant={hasDraft ? "outline" : "primary"}
+        onPress={hasDraft || isDraftUnreadable ? () => setIsAsking(true) : openSession}
+      />
+      {isAsking && (
+        <ConfirmDialog
+          title={t(isDraftUnreadable ? "home.unreadableDraftTitle" : "home.draftExistsTitle")}
+          body={t(isDraftUnreadable ? "home.unreadableDraftBody" : "home.draftExistsBody")}
+          actions={[
+            isDraftUnreadable
+              ? { label: t("common.retry"), onPress: () => void retryDocuments(stores) }
+              : { label: t("common.continue"), onPress: openSession },
+            { label: t("home.discardAndStart"), variant: "dangerOutline", onPress: discardAndStart },
+          ]}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </>
+  );
+}

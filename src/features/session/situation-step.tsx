@@ -1,0 +1,67 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Chip } from "@/components/chip";
+import { ScreenBody } from "@/components/screen/screen-body";
+import { ScreenTitle } from "@/components/screen-title";
+import { TextField } from "@/components/text-field";
+import { useAutosavedText } from "@/components/use-autosaved-text";
+import { MAX_TEXT_LENGTHS } from "@/domain/session";
+import { isBlank } from "@/domain/text";
+import { useTranslator } from "@/i18n/use-translator";
+import { useDraft, useStores } from "@/store/stores-provider";
+
+const SUGGESTIONS = ["work", "family", "partner", "health", "hardToSay"] as const;
+
+export function SituationStep({ header }: { header?: ReactElement }): ReactElement {
+  const { t } = useTranslator();
+  const { draft } = useStores();
+  const isCollective = useDraft(({ mode }) => mode === "collective");
+  const title = useAutosavedText({
+    initialValue: useDraft((value) => value.title) ?? "",
+    maxLength: MAX_TEXT_LENGTHS.title,
+    blankMessage: t("situation.blankTitle"),
+    onSave: (text) => draft.update((value) => ({ ...value, title: text })),
+  });
+  const description = useAutosavedText({
+    initialValue: useDraft((value) => value.description) ?? "",
+    maxLength: MAX_TEXT_LENGTHS.description,
+    onSave: (text) => draft.update((value) => ({ ...value, description: text })),
+  });
+  return (
+    <ScreenBody header={header}>
+      <ScreenTitle
+        title={t("questions.1")}
+        body={t(isCollective ? "situation.collectiveBody" : "situation.body")}
+      />
+      <View className="gap-2">
+        <TextField
+          label={t("situation.titleLabel")}
+          placeholder={t("situation.titlePlaceholder")}
+          {...title}
+        />
+        {isBlank(title.value) && (
+          <View className="mx-[-3px] flex-row flex-wrap">
+            {SUGGESTIONS.map((suggestion) => {
+              const label = t(`situation.${suggestion}`);
+              return (
+                <Chip
+                  key={suggestion}
+                  role="button"
+                  label={label}
+                  onPress={() => title.onChangeText(label)}
+                />
+              );
+            })}
+          </View>
+        )}
+      </View>
+      <TextField
+        label={t("situation.descriptionLabel")}
+        placeholder={t("situation.descriptionPlaceholder")}
+        multiline
+        {...description}
+      />
+    </ScreenBody>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Icon, type IconName } from "@/components/icon";
+import { Touchable } from "@/components/touchable";
+import { colors } from "@/design-system/tokens";
+
+interface SlimButtonProps {
+  label: string;
+  icon: IconName;
+  role: "button" | "checkbox" | "radio";
+  isActive: boolean;
+  onPress: () => void;
+}
+
+/** An alternative to choosing from the grid. */
+export function SlimButton({ label, icon, role, isActive, onPress }: SlimButtonProps): ReactElement {
+  return (
+    <Touchable
+      label={label}
+      role={role}
+      aria-checked={role === "button" ? undefined : isActive}
+      onPress={onPress}
+    >
+      <View
+        className={`my-1 min-h-10 flex-row items-center justify-center gap-2 rounded-panel border px-4 py-1 ${isActive ? "border-solid border-text bg-surfaceSelected" : "border-dashed border-controlBorder bg-transparent"}`}
+      >
+        <Icon
+          name={isActive ? "checkmark-circle" : icon}
+          size={18}
+          color={isActive ? colors.text : colors.textSecondary}
+        />
+        <AppText variant="smallStrong" tone={isActive ? "default" : "secondary"} className="shrink">
+          {label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+}

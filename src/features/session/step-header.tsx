@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { useAnnouncement } from "@/components/accessibility";
+import { AppText } from "@/components/app-text";
+import { IconButton } from "@/components/icon-button";
+import { ContentColumn } from "@/components/screen/content-column";
+import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
+import { useLayout } from "@/design-system/layout";
+import { hues, STEP_HUES } from "@/design-system/tokens";
+import type { Step } from "@/domain/steps";
+import { HelpLink } from "@/features/crisis-support/help-link";
+import { useTranslator } from "@/i18n/use-translator";
+
+import { StepProgress } from "./step-progress";
+import { TurnBar } from "./turn-bar";
+import type { SessionNavigation } from "./use-session-navigation";
+
+interface StepHeaderProps {
+  step: Step;
+  navigation: SessionNavigation;
+}
+
+export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement {
+  const { t } = useTranslator();
+  const { isLargeText, isCompact, isTablet } = useLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const stepCounter = t("session.stepCounter", { step });
+  const phaseName = t(`phases.${step}`);
+  useAnnouncement(`${stepCounter}: ${phaseName}`);
+
+  const stepLabel = (
+    <View accessible>
+      <AppText variant="overline" style={{ color: hues[STEP_HUES[step]].deep }}>
+        {stepCounter}
+      </AppText>
+      <AppText variant={isCompact ? "smallStrong" : "bodyStrong"}>{phaseName}</AppText>
+    </View>
+  );
+  return (
+    <ContentColumn width="wide" className="gap-1 pb-1 pt-2">
+      <View className={`flex-row items-center ${isCompact ? "-mx-2 gap-1.5" : "gap-2"}`}>
+        <IconButton label={t("common.back")} icon="chevron-back" onPress={navigation.goBack} />
+        <View className="flex-1">{!isLargeText && stepLabel}</View>
+        {isTablet && (
+          <View className="w-[42%]">
+            <StepProgress step={step} />
+          </View>
+        )}
+        <View className={isTablet ? "flex-1 items-end" : isLargeText ? "shrink" : "max-w-[92px]"}>
+          <HelpLink />
+        </View>
+        <IconButton label={t("common.close")} icon="close" onPress={navigation.leave} />
+      </View>
+      {isLargeText && stepLabel}
+      {/* On a small phone the keyboard leaves no room for more than the first row. */}
+      <View className={isKeyboardVisible && !isTablet ? "hidden" : "flex gap-1"}>
+        {!isTablet && <StepProgress step={step} />}
+        {step > 1 && <TurnBar />}
+      </View>
+    </ContentColumn>
+  );
+}

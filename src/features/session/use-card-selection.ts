@@ -1,0 +1,82 @@
+import { useCallback, useState } from "react";
+
+import type { Card } from "@/content/card";
+import { triggerHaptic } from "@/design-system/haptics";
+import {
+  exceedsSelectionLimit,
+  getRemovedSelections,
+  hasTypedText,
+  isCardSelected,
+  removeSelection,
+  toggleSelection,
+} from "@/domain/selections";
+import type { Selection } from "@/domain/session";
+import { createSelectionIdentity } from "@/store/draft-store";
+import { useStores } from "@/store/stores-provider";
+
+export type StepNotice = "limit" | "urgentCare";
+
+interface CardSelection {
+  toggleCard: (card: Card) => void;
+  removeCard: (selection: Selection) => void;
+  notice?: StepNotice;
+  /** Set while a change that would remove typed text waits for an answer. */
+  textLossQuestion?: { onConfirm: () => void; onCancel: () => void };
+}
+
+export function useCardSelection(positionKey: string | undefined): CardSelection {
+  const { draft } = useStores();
+  const [notice, setNotice] = useState<StepNotice>();
+  const [pendingChange, setPendingChange] = useState<{ apply: () => void }>();
+  const [noticePositionKey, setNoticePositionKey] = useState(positionKey);
+  if (noticePositionKey !== positionKey) {
+    setNoticePositionKey(positionKey);
+    setNotice(undefined);
+  }
+
+  const requestChange = useCallback((removedSelections: Selection[], apply: () => void) => {
+    if (removedSelections.some(hasTypedText)) setPendingChange({ apply });
+    else apply();
+  }, []);
+
+  const toggleCard = useCallback(
+    (card: Card) => {
+      const { value } = draft.getState();
+      if (value === null) return;
+      if (exceedsSelectionLimit(value, card.id)) return setNotice("limit");
+      const showsUrgentCareNotice =
+        card.hasUrgentCareNotice === true &&
+        !value.hasSeenUrgentCareNotice &&
+        !isCardSelected(value, card.id);
+      requestChange(getRemovedSelections(value, card.id), () => {
+        triggerHaptic();
+        setNotice(showsUrgentCareNotice ? "urgentCare" : undefined);
+        draft.update((current) => ({
+          ...toggleSelection(current, card.id, createSelectionIdentity()),
+          hasSeenUrgentCareNotice: current.hasSeenUrgentCareNotice || showsUrgentCareNotice,
+        }));
+      });
+    },
+    [draft, requestChange],
+  );
+
+  function removeCard(selection: Selection): void {
+    requestChange([selection], () => {
+      setNotice(undefined);
+      draft.update((current) => removeSelection(current, selection.id));
+    });
+  }
+
+  return {
+    toggleCard,
+    removeCard,
+    notice,
+    textLossQuestion: pendingChange && {
+      onCancel: () => setPendingChange(undefined),
+      onConfirm() {
+        setPendingChange(undefined);
+        pendingChange.apply();
+      },
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { router } from "expo-router";
+import { type ReactElement, useState } from "react";
+
+import { Notice } from "@/components/notice";
+import { Panel } from "@/components/panel";
+import { useAsyncAction } from "@/components/use-async-action";
+import { useTranslator } from "@/i18n/use-translator";
+import { type ExportOmissions, shareExport } from "@/store/export-actions";
+import { useStores } from "@/store/stores-provider";
+
+import { SettingsRow } from "./settings-row";
+
+export function DataPanel(): ReactElement {
+  const { t } = useTranslator();
+  const stores = useStores();
+  const [omissions, setOmissions] = useState<ExportOmissions>();
+  const exporting = useAsyncAction(async () => setOmissions(await shareExport(stores)));
+  return (
+    <Panel className="gap-0.5 p-1">
+      <SettingsRow
+        label={t("export.title")}
+        hint={t("export.body")}
+        icon="share-outline"
+        isBusy={exporting.isRunning}
+        onPress={exporting.run}
+      />
+      {exporting.hasFailed && <Notice message={t("export.failed")} />}
+      {omissions !== undefined && omissions.sessionCount > 0 && (
+        <Notice message={t("export.missingSessions", { count: omissions.sessionCount })} />
+      )}
+      {omissions?.hasUnreadableDraftOrPins && <Notice message={t("export.missingOther")} />}
+      <SettingsRow
+        label={t("restore.title")}
+        hint={t("restore.hint")}
+        icon="download-outline"
+        onPress={() => router.navigate("/restore")}
+      />
+      <SettingsRow
+        label={t("deleteAll.title")}
+        icon="trash-outline"
+        isDestructive
+        onPress={() => router.navigate("/delete-data")}
+      />
+    </Panel>
+  );
+}

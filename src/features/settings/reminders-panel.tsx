@@ -1,0 +1,65 @@
+import { useCalendars } from "expo-localization";
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
+
+import { Notice } from "@/components/notice";
+import { Panel } from "@/components/panel";
+import { SwitchRow } from "@/components/switch-row";
+import { TextButton } from "@/components/text-button";
+import { useAsyncAction } from "@/components/use-async-action";
+import { formatTime } from "@/i18n/format";
+import { useTranslator } from "@/i18n/use-translator";
+import { useStores } from "@/store/stores-provider";
+
+import { SettingsRow } from "./settings-row";
+import { TimeControl } from "./time-control";
+import { WeekdayPicker } from "./weekday-picker";
+
+export function RemindersPanel(): ReactElement {
+  const { t } = useTranslator();
+  const { reminders, services } = useStores();
+  const { enabled, weekdays, time } = useStore(reminders, ({ value }) => value);
+  const problem = useStore(reminders.problem);
+  const uses24HourClock = useCalendars()[0].uses24hourClock ?? true;
+  const [isEditingTime, setIsEditingTime] = useState(false);
+  const openingSettings = useAsyncAction(() => services.linkOpener.openAppSettings());
+  return (
+    <Panel className="gap-0.5 p-1">
+      <SwitchRow
+        label={t("reminders.title")}
+        icon="notifications-outline"
+        isOn={enabled}
+        onChange={(isOn) => void reminders.update({ enabled: isOn })}
+      />
+      {problem === "permissionDenied" ? (
+        <Notice
+          message={t(
+            openingSettings.hasFailed ? "reminders.openSettingsFailed" : "reminders.permissionDenied",
+          )}
+        >
+          <TextButton label={t("reminders.openSettings")} onPress={openingSettings.run} />
+        </Notice>
+      ) : (
+        problem !== null && <Notice message={t(`reminders.${problem}`)} />
+      )}
+      <WeekdayPicker
+        weekdays={weekdays}
+        onChange={(chosenWeekdays) => void reminders.update({ weekdays: chosenWeekdays })}
+      />
+      <SettingsRow
+        label={t("reminders.time")}
+        value={formatTime(time, uses24HourClock)}
+        icon="time-outline"
+        isExpanded={isEditingTime}
+        onPress={() => setIsEditingTime(!isEditingTime)}
+      />
+      {isEditingTime && (
+        <TimeControl
+          time={time}
+          uses24HourClock={uses24HourClock}
+          onChange={(chosenTime) => void reminders.update({ time: chosenTime })}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/app-text";
+import { Touchable } from "@/components/touchable";
+import { useFirstWeekday } from "@/components/use-first-weekday";
+import { formatWeekday } from "@/i18n/format";
+import { useTranslator } from "@/i18n/use-translator";
+
+interface WeekdayPickerProps {
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+}
+
+export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
+  const { t, language } = useTranslator();
+  const firstWeekday = useFirstWeekday();
+  const orderedWeekdays = Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
+  return (
+    <View role="group" aria-label={t("reminders.weekdays")} className="flex-row flex-wrap justify-center">
+      {orderedWeekdays.map((weekday) => {
+        const isChecked = weekdays.includes(weekday);
+        const toggledWeekdays = isChecked
+          ? weekdays.filter((other) => other !== weekday)
+          : [...weekdays, weekday].sort();
+        return (
+          <Touchable
+            key={weekday}
+            role="checkbox"
+            label={formatWeekday(weekday, "long", language)}
+            aria-checked={isChecked}
+            onPress={() => onChange(toggledWeekdays)}
+          >
+            <View
+              className={`m-0.5 min-h-11 min-w-11 items-center justify-center rounded-pill px-1.5 ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
+            >
+              <AppText variant="caption" tone={isChecked ? "onPrimary" : "secondary"}>
+                {formatWeekday(weekday, "short", language)}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
