@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
-import { navigateBack } from "@/components/navigation";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
 import { ScreenTitle } from "@/components/screen-title";
+import { useNavigateBack } from "@/components/use-navigate-back";
 import { RestoreStatus } from "@/features/settings/restore-status";
 import { useRestore } from "@/features/settings/use-restore";
 import { useTranslator } from "@/i18n/use-translator";
@@ -14,6 +14,7 @@ import { isRestorePlanEmpty } from "@/store/export-actions";
 
 export default function RestoreScreen(): ReactElement {
   const { t } = useTranslator();
+  const navigateBack = useNavigateBack();
   const { state, chooseFile, restorePlan } = useRestore();
   const isBusy = state.stage === "checking" || state.stage === "restoring";
   const plan = state.stage === "preview" && !isRestorePlanEmpty(state.plan) ? state.plan : undefined;

@@ -22,14 +22,14 @@ export default function HomeScreen(): ReactElement {
   const hasSessions = useHistory(({ sessionKeys }) => sessionKeys.length > 0);
   const isEmpty = !hasDraft && !hasSessions;
   const hasTwoColumns = isWide && hasSessions;
-  const phoneOrbSize = isShort ? 130 : isEmpty ? 230 : 200;
+  const orbSize = isShort ? 130 : isTablet ? 320 : isEmpty ? 230 : 200;
   return (
     <ScreenFrame>
       <ScreenBody header={<BrandHeader />} width={hasTwoColumns ? "wide" : "narrow"} isCentered={isTablet}>
         <ReadProblemNotice />
         <View className={hasTwoColumns ? "flex-row items-center gap-16 px-10" : "gap-4"}>
           <View className={hasTwoColumns ? "flex-1 gap-4" : "gap-4"}>
-            <Orb size={isTablet ? 290 : phoneOrbSize} />
+            <Orb size={orbSize} />
             {isEmpty ? (
               <Welcome />
             ) : (

@@ -1,20 +1,22 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
-import { navigateBack } from "@/components/navigation";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
+import { useNavigateBack } from "@/components/use-navigate-back";
 import type { CompletedSession } from "@/domain/session";
 import { DeleteSessionButton } from "@/features/board/delete-session-button";
 import { MissingSessionScreen } from "@/features/board/missing-session-screen";
 import { ScreenBoard } from "@/features/board/screen-board";
+import { ShareButton } from "@/features/board/share-button";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useCompletedSession, useStores } from "@/store/stores-provider";
 
 export default function SavedBoardScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { history } = useStores();
+  const navigateBack = useNavigateBack();
   // Keeps the board on screen while the route slides away after a deletion.
   const [deletedSession, setDeletedSession] = useState<CompletedSession>();
   const session = useCompletedSession(id) ?? deletedSession;
@@ -33,6 +35,7 @@ export default function SavedBoardScreen(): ReactElement {
         header={
           <ScreenHeader>
             <HelpLink />
+            <ShareButton sessionId={id} />
           </ScreenHeader>
         }
       >

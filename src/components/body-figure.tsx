@@ -5,7 +5,7 @@ import { findCard } from "@/content/cards";
 import { colors, hues } from "@/design-system/tokens";
 import type { Selection } from "@/domain/session";
 
-export const FIGURE_ASPECT_RATIO = 100 / 220;
+const FIGURE_ASPECT_RATIO = 100 / 220;
 
 /** The right half of the body; the left half is its mirror image. */
 const HALF_BODY_PATH =
@@ -13,7 +13,7 @@ const HALF_BODY_PATH =
 
 type Spot = [x: number, y: number, radius: number];
 
-/** Where each group of the sensation deck glows. The whole body glows as a fill instead. */
+/** Where each group of the sensation deck glows. The whole body glows as an outline instead. */
 const REGION_SPOTS: Record<string, Spot[]> = {
   head: [[50, 18, 18]],
   throat: [[50, 38, 13]],
@@ -54,8 +54,9 @@ export function BodyFigure({ height, glowingRegions, filterRegion }: BodyFigureP
           <Stop offset="1" stopColor={hues.coral.deep} stopOpacity={0} />
         </RadialGradient>
       </Defs>
+      {isWholeBodyGlowing && <Silhouette color={hues.coral.deep} outlineWidth={8} opacity={0.25} />}
+      {isWholeBodyGlowing && <Silhouette color={hues.coral.deep} outlineWidth={3} />}
       <Silhouette color={idleColor} />
-      {isWholeBodyGlowing && <Silhouette color={hues.coral.deep} opacity={0.55} />}
       {Object.entries(REGION_SPOTS).flatMap(([region, spots]) =>
         spots.map(([cx, cy, radius]) => (
           <G key={`${cx}/${cy}`}>
@@ -73,9 +74,15 @@ export function BodyFigure({ height, glowingRegions, filterRegion }: BodyFigureP
   );
 }
 
-function Silhouette({ color, opacity = 1 }: { color: string; opacity?: number }): ReactElement {
+interface SilhouetteProps {
+  color: string;
+  outlineWidth?: number;
+  opacity?: number;
+}
+
+function Silhouette({ color, outlineWidth = 0, opacity = 1 }: SilhouetteProps): ReactElement {
   return (
-    <G fill={color} opacity={opacity}>
+    <G fill={color} stroke={color} strokeWidth={outlineWidth} strokeLinejoin="round" opacity={opacity}>
       <Ellipse cx="50" cy="18" rx="11.5" ry="14" />
       <Path d={HALF_BODY_PATH} />
       <Path d={HALF_BODY_PATH} transform="matrix(-1 0 0 1 100 0)" />

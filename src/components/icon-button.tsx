@@ -11,6 +11,7 @@ interface IconButtonProps {
   icon: IconName;
   isFilled?: boolean;
   isDisabled?: boolean;
+  isExpanded?: boolean;
   onPress: () => void;
 }
 
@@ -19,10 +20,11 @@ export function IconButton({
   icon,
   isFilled = true,
   isDisabled,
+  isExpanded,
   onPress,
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable label={label} isDisabled={isDisabled} onPress={onPress}>
+    <Touchable label={label} isDisabled={isDisabled} aria-expanded={isExpanded} onPress={onPress}>
       <View className={`h-12 w-12 items-center justify-center ${isFilled ? "bg-highlight/[0.07]" : ""}`}>
         <Icon name={icon} size={22} color={isDisabled ? colors.figure : colors.text} />
       </View>

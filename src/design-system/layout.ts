@@ -7,6 +7,8 @@ const TABLET_BREAKPOINT = 768;
 const WIDE_BREAKPOINT = 1024;
 const COMPACT_BREAKPOINT = 360;
 const LARGE_TEXT_BREAKPOINT = 312;
+const SHORT_HEIGHT = 700;
+const LANDSCAPE_PHONE_HEIGHT = 480;
 
 /** Maximum content widths, padding excluded. */
 export const CONTENT_WIDTHS = { narrow: 600, wide: 1200 } as const;
@@ -24,12 +26,14 @@ export interface Layout {
   /** Width of wide content between the screen paddings. */
   contentWidth: number;
   isCompact: boolean;
-  /** Headers scroll with the content, and side-by-side controls stack. */
+  /** Side-by-side controls stack. */
   isLargeText: boolean;
   isTablet: boolean;
   /** Seven board columns fit with every label unbroken. */
   isWide: boolean;
   isShort: boolean;
+  /** With large text, or on a phone in landscape, a fixed header would leave no room for content. */
+  hasScrollingHeader: boolean;
   cardColumnCount: number;
   phraseColumnCount: number;
   hasCompactCardLabels: boolean;
@@ -55,7 +59,8 @@ export function calculateLayout(width: number, height: number, fontScale: number
     isLargeText: scaledWidth < LARGE_TEXT_BREAKPOINT,
     isTablet: scaledWidth >= TABLET_BREAKPOINT,
     isWide: scaledWidth >= WIDE_BREAKPOINT,
-    isShort: height / textScale < 700,
+    isShort: height / textScale < SHORT_HEIGHT,
+    hasScrollingHeader: scaledWidth < LARGE_TEXT_BREAKPOINT || height < LANDSCAPE_PHONE_HEIGHT,
     cardColumnCount,
     phraseColumnCount: countColumns(PREFERRED_PHRASE_WIDTH * textScale),
     hasCompactCardLabels: countColumns(LABEL_WIDTH * textScale + TILE_INSET) < cardColumnCount,

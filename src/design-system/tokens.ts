@@ -14,8 +14,8 @@ export const colors = {
   danger: "#FF9E9E",
   figure: "#4B3C82",
   highlight: "#FFFFFF",
-  scrim: "#08050FD9",
-  pressed: "#FFFFFF24",
+  scrim: "#08050FBF",
+  pressed: "#7563B34D",
   transparent: "#00000000",
 } as const;
 

@@ -31,7 +31,7 @@ export const es: Strings = {
     4: "Emociones",
     5: "Necesidades",
     6: "Recursos",
-    7: "Frase de cierre",
+    7: "Frase final",
   },
   questions: {
     1: "¿Qué está pasando?",

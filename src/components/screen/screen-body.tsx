@@ -20,7 +20,7 @@ interface ScreenBodyProps {
 
 /** The scrolling part of a screen. When the keyboard shrinks it, the focused input stays in view. */
 export function ScreenBody({ header, width, isCentered = false, children }: ScreenBodyProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { hasScrollingHeader } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const isKeyboardVisible = useIsKeyboardVisible();
@@ -39,7 +39,7 @@ export function ScreenBody({ header, width, isCentered = false, children }: Scre
 
   return (
     <>
-      {!isLargeText && header}
+      {!hasScrollingHeader && header}
       <ScrollView
         ref={scrollViewRef}
         className="flex-1"
@@ -54,7 +54,7 @@ export function ScreenBody({ header, width, isCentered = false, children }: Scre
           className="grow"
           style={{ paddingBottom: CONTENT_BOTTOM_PADDING }}
         >
-          {isLargeText && header}
+          {hasScrollingHeader && header}
           <ContentColumn width={width} className={`grow gap-4 pt-2 ${isCentered ? "justify-center" : ""}`}>
             {children}
           </ContentColumn>

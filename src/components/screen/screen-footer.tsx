@@ -4,12 +4,17 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 
-import { ContentColumn } from "./content-column";
+import { ContentColumn, type ContentWidth } from "./content-column";
 
 const MIN_BOTTOM_PADDING = 12;
 
+interface ScreenFooterProps {
+  width?: ContentWidth;
+  children: ReactNode;
+}
+
 /** Holds the main button, clear of the home indicator and above the keyboard. */
-export function ScreenFooter({ children }: { children: ReactNode }): ReactElement {
+export function ScreenFooter({ width, children }: ScreenFooterProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
@@ -17,7 +22,9 @@ export function ScreenFooter({ children }: { children: ReactNode }): ReactElemen
       className="-mt-6 rounded-t-panel border-t border-border bg-surface pt-3"
       style={{ paddingBottom: isKeyboardVisible ? MIN_BOTTOM_PADDING : bottom + MIN_BOTTOM_PADDING }}
     >
-      <ContentColumn className="gap-2">{children}</ContentColumn>
+      <ContentColumn width={width} className="gap-2">
+        {children}
+      </ContentColumn>
     </View>
   );
 }

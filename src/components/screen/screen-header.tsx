@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
-import { navigateBack } from "@/components/navigation";
+import { useNavigateBack } from "@/components/use-navigate-back";
 import { useTranslator } from "@/i18n/use-translator";
 
 import { ContentColumn } from "./content-column";
@@ -15,17 +15,18 @@ interface ScreenHeaderProps {
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, onBack = navigateBack, children }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslator();
+  const navigateBack = useNavigateBack();
   return (
-    <ContentColumn width="wide" className="flex-row flex-wrap items-center gap-x-3 py-2">
-      <IconButton label={t("common.back")} icon="chevron-back" onPress={onBack} />
+    <ContentColumn width="wide" className="flex-row items-center gap-x-2 py-2">
+      <IconButton label={t("common.back")} icon="chevron-back" onPress={onBack ?? navigateBack} />
       {title !== undefined && (
         <AppText role="heading" variant="bodyStrong" className="shrink">
           {title}
         </AppText>
       )}
-      <View className="min-w-[40%] flex-1 flex-row items-center justify-end gap-1.5">{children}</View>
+      <View className="flex-1 flex-row items-center justify-end gap-1.5">{children}</View>
     </ContentColumn>
   );
 }

@@ -27,7 +27,9 @@ export const Board = memo(function Board({
   );
   return (
     <BoardContext value={board}>
-      {session.participants.length > 1 && <SharedCardsPanel sharedCards={sharedCards} />}
+      {session.participants.length > 1 && (
+        <SharedCardsPanel sharedCards={sharedCards} isWide={layout === "columns"} />
+      )}
       {layout === "columns" ? <PhaseColumns /> : <PhaseList {...listProps} />}
     </BoardContext>
   );

@@ -41,21 +41,16 @@ export function PhaseColumns(): ReactElement {
   }
 
   return (
-    <View className="flex-row gap-2">
+    <View className="grow flex-row gap-1.5">
       {STEPS.map((step) => (
-        <Panel key={step} testID={`phase-${step}`} className="flex-1 gap-2 p-2">
+        <Panel key={step} testID={`phase-${step}`} className="flex-1 gap-2 p-1.5 pb-2">
           <PhaseHeading step={step} isInColumn />
           {step <= revealedPhaseCount && (
             <PhaseReveal>
               {step === 1 ? (
-                <View className="gap-2 px-1">
-                  <AppText variant="compactCardLabel">{session.title}</AppText>
-                  {!isBlank(session.description) && (
-                    <AppText variant="small" tone="secondary">
-                      {session.description}
-                    </AppText>
-                  )}
-                </View>
+                <AppText variant="small" tone="secondary" className="px-1">
+                  {isBlank(session.description) ? session.title : session.description}
+                </AppText>
               ) : (
                 <View className="gap-4">{renderCells(step)}</View>
               )}

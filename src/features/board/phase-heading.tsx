@@ -20,9 +20,9 @@ export function PhaseHeading({ step, isInColumn = false }: PhaseHeadingProps): R
       accessible
       role="heading"
       aria-label={t("board.phase", { step, name })}
-      className={`flex-row items-center ${isInColumn ? "min-h-10 gap-2" : "gap-3"}`}
+      className={`flex-row items-center ${isInColumn ? "min-h-10 gap-1.5 pl-0.5" : "gap-3"}`}
     >
-      <StepBadge step={step} size={isInColumn ? 26 : 30} />
+      <StepBadge step={step} size={isInColumn ? 24 : 30} />
       <AppText
         variant={isInColumn ? "smallStrong" : "bodyStrong"}
         className="flex-1"

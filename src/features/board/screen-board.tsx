@@ -1,10 +1,8 @@
-import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { useInitialFocus } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
-import { TextButton } from "@/components/text-button";
 import { useLayout } from "@/design-system/layout";
 import type { Session } from "@/domain/session";
 import { formatLocalDate } from "@/i18n/format";
@@ -17,27 +15,20 @@ interface ScreenBoardProps {
   localDate: string;
 }
 
-/** The board in the layout that fits the screen, under its heading and the share action. */
+/** The board in the layout that fits the screen, under its heading. */
 export function ScreenBoard({ session, localDate }: ScreenBoardProps): ReactElement {
   const { t, language } = useTranslator();
   const { isWide, isTablet, isLargeText } = useLayout();
   const headingRef = useInitialFocus();
   return (
     <>
-      <View className="flex-row flex-wrap items-end justify-between gap-x-3">
-        <View className="shrink gap-1 pb-2">
-          <AppText variant="overline" tone="muted">
-            {formatLocalDate(localDate, "long", language)}
-          </AppText>
-          <AppText ref={headingRef} role="heading" variant={isWide ? "display" : "title"}>
-            {isWide ? session.title : t("board.title")}
-          </AppText>
-        </View>
-        <TextButton
-          label={t("share.title")}
-          icon="share-outline"
-          onPress={() => router.navigate(`/share/${session.id}`)}
-        />
+      <View className="gap-1">
+        <AppText variant="overline" tone="muted">
+          {formatLocalDate(localDate, "long", language)}
+        </AppText>
+        <AppText ref={headingRef} role="heading" variant={isWide ? "display" : "heading"}>
+          {isWide ? session.title : t("board.title")}
+        </AppText>
       </View>
       <Board
         session={session}

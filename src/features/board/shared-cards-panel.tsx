@@ -15,53 +15,57 @@ import { useBoard } from "./board-context";
 
 const COLLAPSED_CARD_COUNT = 4;
 
-export function SharedCardsPanel({ sharedCards }: { sharedCards: SharedCard[] }): ReactElement {
+interface SharedCardsPanelProps {
+  sharedCards: SharedCard[];
+  /** Puts the question beside the cards instead of below them. */
+  isWide: boolean;
+}
+
+export function SharedCardsPanel({ sharedCards, isWide }: SharedCardsPanelProps): ReactElement {
   const { t } = useTranslator();
   const { session, isStatic } = useBoard();
   const [isExpanded, setIsExpanded] = useState(false);
   const [firstCard] = sharedCards;
   const visibleCards = isExpanded || isStatic ? sharedCards : sharedCards.slice(0, COLLAPSED_CARD_COUNT);
   const isPair = session.participants.length === 2;
+  const question =
+    firstCard?.step === STEP_BY_DECK.need ? "board.sharedNeedQuestion" : "board.sharedCardQuestion";
   return (
     <View
-      className="gap-2 rounded-panel border bg-surface p-4"
+      className={`rounded-panel border bg-surface p-4 ${isWide ? "flex-row items-center gap-6" : "gap-3"}`}
       style={{ borderColor: `${hues.gold.deep}70` }}
     >
-      <AppText role="heading" variant="overline" style={{ color: hues.gold.light }}>
-        {t("board.sharedTitle")}
-      </AppText>
-      {firstCard === undefined ? (
-        <AppText variant="compactPhrase">{t("board.nothingShared")}</AppText>
-      ) : (
-        <>
+      <View className="gap-1">
+        <AppText role="heading" variant="overline" style={{ color: hues.gold.light }}>
+          {t("board.sharedTitle")}
+        </AppText>
+        {firstCard && (
           <AppText variant="small" tone="secondary">
             {t(isPair ? "board.sharedByBoth" : "board.sharedBySeveral")}
           </AppText>
-          <View className="flex-row flex-wrap gap-1.5">
-            {visibleCards.map((sharedCard) => (
-              <SharedCardChip key={sharedCard.cardId} sharedCard={sharedCard} hasNames={!isPair} />
-            ))}
-          </View>
+        )}
+      </View>
+      {firstCard && (
+        <View className={`flex-row flex-wrap items-center gap-1.5 ${isWide ? "flex-1" : ""}`}>
+          {visibleCards.map((sharedCard) => (
+            <SharedCardChip key={sharedCard.cardId} sharedCard={sharedCard} hasNames={!isPair} />
+          ))}
           {!isStatic && sharedCards.length > COLLAPSED_CARD_COUNT && (
-            <View className="-my-2 flex-row">
-              <TextButton
-                label={
-                  isExpanded
-                    ? t("board.showFewerShared")
-                    : t("board.showAllShared", { count: sharedCards.length })
-                }
-                icon={isExpanded ? "chevron-up" : "chevron-down"}
-                onPress={() => setIsExpanded(!isExpanded)}
-              />
-            </View>
+            <TextButton
+              label={
+                isExpanded
+                  ? t("board.showFewerShared")
+                  : t("board.showAllShared", { count: sharedCards.length })
+              }
+              icon={isExpanded ? "chevron-up" : "chevron-down"}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
           )}
-          <AppText variant="compactPhrase" className="pt-1">
-            {t(
-              firstCard.step === STEP_BY_DECK.need ? "board.sharedNeedQuestion" : "board.sharedCardQuestion",
-            )}
-          </AppText>
-        </>
+        </View>
       )}
+      <AppText variant="compactPhrase" className={isWide && firstCard ? "w-1/5" : "shrink"}>
+        {t(firstCard ? question : "board.nothingShared")}
+      </AppText>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
+import { View } from "react-native";
 
-import { ChipGroup } from "@/components/chip-group";
+import { ChipGroup, type Option } from "@/components/chip-group";
 import { LoadingIndicator } from "@/components/loading-indicator";
 import { NoMatchState } from "@/components/no-match-state";
 import { ReadProblemNotice } from "@/components/read-problem-notice";
@@ -8,6 +9,7 @@ import { ContentColumn } from "@/components/screen/content-column";
 import { ScreenTitle } from "@/components/screen-title";
 import { SearchField } from "@/components/search-field";
 import { SegmentedControl } from "@/components/segmented-control";
+import { useLayout } from "@/design-system/layout";
 import { SESSION_MODES, type SessionMode } from "@/domain/session";
 import { searchSessions } from "@/domain/session-search";
 import { useTranslator } from "@/i18n/use-translator";
@@ -27,6 +29,8 @@ export function HistoryBrowser(): ReactElement {
   const [mode, setMode] = useState<SessionMode | "all">("all");
   const [query, setQuery] = useState("");
   const deferredQuery = useDeferredValue(query);
+  const { isTablet } = useLayout();
+  const hasSessions = allSessions.length > 0;
   const isProgress = segment === "progress";
 
   const sessions = useMemo(
@@ -41,38 +45,39 @@ export function HistoryBrowser(): ReactElement {
   function renderFooter(): ReactElement | undefined {
     // Totals and "no match" would be wrong while sessions are still missing.
     if (isLoading) return <LoadingIndicator label={t("history.loading")} />;
-    if (sessions.length === 0)
-      return <EmptyHistory isProgress={isProgress} isFiltered={allSessions.length > 0} />;
+    if (sessions.length === 0) return <EmptyHistory isProgress={isProgress} isFiltered={hasSessions} />;
     if (isProgress) return <ProgressPanels sessions={sessions} />;
     return listedSessions.length === 0 ? (
       <NoMatchState subject="history" onClear={() => setQuery("")} />
     ) : undefined;
   }
 
+  const modeOptions: Option<SessionMode | "all">[] = [
+    { value: "all", label: t("history.all") },
+    ...SESSION_MODES.map((value) => ({ value, label: t(`modes.${value}`) })),
+  ];
   const header = (
     <ContentColumn width="wide" className="gap-3 pt-5">
       <ScreenTitle title={t("tabs.history")} />
       <ReadProblemNotice />
-      <SegmentedControl
-        label={t("tabs.history")}
-        options={SEGMENTS.map((value) => ({ value, label: t(`history.${value}`) }))}
-        value={segment}
-        onChange={setSegment}
-      />
-      {allSessions.length > 0 && !isProgress && (
-        <SearchField label={t("history.search")} query={query} onChange={setQuery} />
-      )}
-      {allSessions.length > 0 && (
-        <ChipGroup
-          label={t("history.filter")}
-          options={[
-            { value: "all", label: t("history.all") },
-            ...SESSION_MODES.map((value) => ({ value, label: t(`modes.${value}`) })),
-          ]}
-          value={mode}
-          onChange={setMode}
-        />
-      )}
+      <View className={isTablet ? "flex-row items-center gap-4" : "gap-3"}>
+        <View className={isTablet ? "min-w-[260px]" : ""}>
+          <SegmentedControl
+            label={t("tabs.history")}
+            options={SEGMENTS.map((value) => ({ value, label: t(`history.${value}`) }))}
+            value={segment}
+            onChange={setSegment}
+          />
+        </View>
+        {hasSessions && !isProgress && (
+          <View className={isTablet ? "flex-1" : ""}>
+            <SearchField label={t("history.search")} query={query} onChange={setQuery} />
+          </View>
+        )}
+        {hasSessions && (
+          <ChipGroup label={t("history.filter")} options={modeOptions} value={mode} onChange={setMode} />
+        )}
+      </View>
     </ContentColumn>
   );
   return <SessionList sessions={listedSessions} header={header} footer={renderFooter()} />;

@@ -14,11 +14,12 @@ import type { CompletedSession } from "@/domain/session";
 import { formatLocalDate } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
-const CHART_HEIGHT = 150;
+const CHART_HEIGHT = 170;
 /** The panel's border and horizontal padding around the chart. */
 const CHART_INSET = 2;
 const EMPTY_BAR_HEIGHT = 4;
 const MIN_AXIS_MAXIMUM = 3;
+const VALUE_LABEL_HEADROOM = 1.2;
 
 const CHART_THEME = {
   background: colors.transparent,
@@ -57,7 +58,7 @@ export function WeekChart({ sessions }: { sessions: CompletedSession[] }): React
         </AppText>
       </View>
       <View accessible role="img" aria-label={textEquivalent}>
-        <View aria-hidden>
+        <View aria-hidden className="-mb-4 -mt-2">
           <BarChart
             data={weeks.map((week) => ({ ...week }))}
             xKey="weekStart"
@@ -65,7 +66,7 @@ export function WeekChart({ sessions }: { sessions: CompletedSession[] }): React
             width={contentWidth - CHART_INSET}
             height={CHART_HEIGHT}
             theme={CHART_THEME}
-            yDomain={[0, Math.max(MIN_AXIS_MAXIMUM, ...counts) * 1.1]}
+            yDomain={[0, Math.max(MIN_AXIS_MAXIMUM, ...counts) * VALUE_LABEL_HEADROOM]}
             showValuesOnTopOfBars
             showHorizontalGridLines={false}
             showXAxisLabels={false}

@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text";
 import { Panel } from "@/components/panel";
 import { SessionRow } from "@/components/session-row";
 import { useToday } from "@/components/use-today";
+import { useLayout } from "@/design-system/layout";
 import { calculateStreak } from "@/domain/streak";
 import { formatCount } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
@@ -15,6 +16,7 @@ import { useHistory } from "@/store/stores-provider";
 
 export function PracticeSummary(): ReactElement {
   const { t, language } = useTranslator();
+  const { isLargeText } = useLayout();
   const today = useToday();
   const sessionKeys = useHistory((history) => history.sessionKeys);
   const recentSessions = useHistory(useShallow(({ sessions }) => sessions.slice(0, RECENT_SESSION_COUNT)));
@@ -24,7 +26,7 @@ export function PracticeSummary(): ReactElement {
   }, [sessionKeys, today]);
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap gap-2">
+      <View className={isLargeText ? "gap-2" : "flex-row gap-2"}>
         <Statistic
           value={formatCount(sessionKeys.length, language)}
           label={t("home.completed", { count: sessionKeys.length })}
@@ -44,8 +46,9 @@ export function PracticeSummary(): ReactElement {
 }
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
+  const { isLargeText } = useLayout();
   return (
-    <Panel accessible className="min-w-[45%] max-w-full grow px-4 py-3">
+    <Panel accessible className={`px-4 py-3 ${isLargeText ? "" : "flex-1"}`}>
       <AppText variant="title">{value}</AppText>
       <AppText variant="small" tone="secondary">
         {label}

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { CardFan } from "@/components/card/card-fan";
@@ -24,7 +25,11 @@ export function Welcome(): ReactElement {
   return (
     <>
       <ScreenTitle title={t("home.emptyTitle")} body={t("home.emptyBody")} isCentered />
-      {!isShort && <CardFan cardIds={SHOWCASE_CARD_IDS} size={54} overlap={0.12} />}
+      {!isShort && (
+        <View className="pb-5 pt-2">
+          <CardFan cardIds={SHOWCASE_CARD_IDS} size={54} overlap={0.12} />
+        </View>
+      )}
       <StartButton label={t("home.startFirst")} />
       <AppText variant="small" tone="secondary" className="max-w-[320px] self-center text-center">
         {t("care.disclaimer")}

@@ -7,7 +7,7 @@ import { useLayout } from "@/design-system/layout";
 import { getCurrentSelections } from "@/domain/selections";
 import { useDraft } from "@/store/stores-provider";
 
-const FIGURE_HEIGHT = 200;
+const FIGURE_HEIGHTS = { short: 120, regular: 200 };
 
 /** Touch areas over the figure, back to front: the limbs take whatever the others leave. */
 const REGION_AREAS = [
@@ -26,12 +26,16 @@ interface BodyMapProps {
 }
 
 export function BodyMap({ filter, onFilter, children }: BodyMapProps): ReactElement {
-  const { isLargeText } = useLayout();
+  const { isLargeText, isShort } = useLayout();
   const glowingRegions = useDraft(useShallow((draft) => getBodyRegions(getCurrentSelections(draft)))) ?? [];
   return (
     <View className={isLargeText ? "flex-col-reverse gap-2" : "flex-row items-center gap-3"}>
       <View aria-hidden className="self-center">
-        <BodyFigure height={FIGURE_HEIGHT} glowingRegions={glowingRegions} filterRegion={filter} />
+        <BodyFigure
+          height={isShort && !isLargeText ? FIGURE_HEIGHTS.short : FIGURE_HEIGHTS.regular}
+          glowingRegions={glowingRegions}
+          filterRegion={filter}
+        />
         {REGION_AREAS.map(({ region, className }) => (
           <Pressable
             key={region}

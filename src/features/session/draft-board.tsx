@@ -14,6 +14,7 @@ import { useToday } from "@/components/use-today";
 import { triggerHaptic } from "@/design-system/haptics";
 import type { CompletedSession } from "@/domain/session";
 import { ScreenBoard } from "@/features/board/screen-board";
+import { ShareButton } from "@/features/board/share-button";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft, useStores } from "@/store/stores-provider";
@@ -45,6 +46,7 @@ export function DraftBoard({ navigation, onSaved }: DraftBoardProps): ReactEleme
         header={
           <ScreenHeader onBack={navigation.goBack}>
             <HelpLink />
+            <ShareButton sessionId={session.id} />
             <IconButton label={t("common.close")} icon="close" onPress={navigation.leave} />
           </ScreenHeader>
         }

@@ -31,7 +31,7 @@ export function ModeChoice({ navigation }: { navigation: SessionNavigation }): R
   const { t } = useTranslator();
   const { draft } = useStores();
   const { isTablet, isShort } = useLayout();
-  const artworkHeight = isTablet ? 300 : isShort ? 92 : 150;
+  const artworkHeight = isShort ? 92 : isTablet ? 300 : 150;
   return (
     <ScreenFrame>
       <ScreenBody

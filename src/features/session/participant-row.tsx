@@ -29,7 +29,7 @@ interface ParticipantRowProps {
 export function ParticipantRow({ participant, participants, autoFocus }: ParticipantRowProps): ReactElement {
   const { t } = useTranslator();
   const { draft } = useStores();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const hasChosenCards = useDraft((value) => hasSelections(value, participant.id));
   const [isFocused, setIsFocused] = useState(false);
   const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
@@ -58,8 +58,8 @@ export function ParticipantRow({ participant, participants, autoFocus }: Partici
       <View
         className={`rounded-field border bg-surface p-1 ${isLargeText ? "" : "flex-row"} ${isFocused ? "border-primary" : "border-controlBorder"}`}
       >
-        <View className={`flex-row items-center gap-2.5 pl-1.5 ${isLargeText ? "" : "flex-1"}`}>
-          <ParticipantAvatar participant={participant} />
+        <View className={`flex-row items-center gap-2 pl-1.5 ${isLargeText ? "" : "flex-1"}`}>
+          <ParticipantAvatar participant={participant} isSmall={isCompact && !isLargeText} />
           <TextInput
             aria-label={t("participants.nameLabel", { number: index + 1 })}
             placeholder={t("participants.placeholder")}

@@ -21,10 +21,11 @@ export function SlimButton({ label, icon, role, isActive, onPress }: SlimButtonP
       label={label}
       role={role}
       aria-checked={role === "button" ? undefined : isActive}
+      style={{ flexGrow: 1, maxWidth: "100%" }}
       onPress={onPress}
     >
       <View
-        className={`my-1 min-h-10 flex-row items-center justify-center gap-2 rounded-panel border px-4 py-1 ${isActive ? "border-solid border-text bg-surfaceSelected" : "border-dashed border-controlBorder bg-transparent"}`}
+        className={`my-1 min-h-10 flex-row items-center justify-center gap-1.5 rounded-panel border px-3 py-1 ${isActive ? "border-solid border-text bg-surfaceSelected" : "border-dashed border-controlBorder bg-transparent"}`}
       >
         <Icon
           name={isActive ? "checkmark-circle" : icon}

@@ -11,6 +11,7 @@ import { hues, STEP_HUES } from "@/design-system/tokens";
 import type { Step } from "@/domain/steps";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
+import { useDraft } from "@/store/stores-provider";
 
 import { StepProgress } from "./step-progress";
 import { TurnBar } from "./turn-bar";
@@ -23,8 +24,11 @@ interface StepHeaderProps {
 
 export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement {
   const { t } = useTranslator();
-  const { isLargeText, isCompact, isTablet } = useLayout();
+  const { isLargeText, isCompact, isTablet, isShort } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isCollective = useDraft(({ mode }) => mode === "collective");
+  // A small phone has room for the turn bar or the indicator, not for both.
+  const hasIndicatorRow = !isTablet && !(isShort && isCollective);
   const stepCounter = t("session.stepCounter", { step });
   const phaseName = t(`phases.${step}`);
   useAnnouncement(`${stepCounter}: ${phaseName}`);
@@ -55,7 +59,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
       {isLargeText && stepLabel}
       {/* On a small phone the keyboard leaves no room for more than the first row. */}
       <View className={isKeyboardVisible && !isTablet ? "hidden" : "flex gap-1"}>
-        {!isTablet && <StepProgress step={step} />}
+        {hasIndicatorRow && <StepProgress step={step} />}
         {step > 1 && <TurnBar />}
       </View>
     </ContentColumn>

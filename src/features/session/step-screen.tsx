@@ -18,7 +18,7 @@ import type { SessionNavigation } from "./use-session-navigation";
 
 export function StepScreen({ navigation }: { navigation: SessionNavigation }): ReactElement {
   const { t } = useTranslator();
-  const { isLargeText } = useLayout();
+  const { hasScrollingHeader } = useLayout();
   const step = useDraft((draft) => draft.currentStep) ?? 1;
   const positionKey = useDraft(getPositionKey);
   const { toggleCard, removeCard, notice, textLossQuestion } = useCardSelection(positionKey);
@@ -30,11 +30,11 @@ export function StepScreen({ navigation }: { navigation: SessionNavigation }): R
     () => ({ name: "forward", label: forwardLabel, run: navigation.goForward }),
     [forwardLabel, navigation],
   );
-  const scrollingHeader = isLargeText ? header : undefined;
+  const scrollingHeader = hasScrollingHeader ? header : undefined;
 
   return (
     <ScreenFrame hue={STEP_HUES[step]}>
-      {!isLargeText && header}
+      {!hasScrollingHeader && header}
       {/* The key gives every turn a fresh search, filter and scroll position. */}
       <FadeIn key={positionKey} style={{ flex: 1 }}>
         {step === 1 ? (

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { Button } from "@/components/button";
-import { navigateBack } from "@/components/navigation";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
+import { useNavigateBack } from "@/components/use-navigate-back";
 import { STEP_HUES } from "@/design-system/tokens";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
@@ -14,6 +14,7 @@ import { useDraft } from "@/store/stores-provider";
 /** Frames text entry within a step. The text autosaves, so Done and Back do the same. */
 export function TextEntryScreen({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslator();
+  const navigateBack = useNavigateBack();
   const hue = useDraft((draft) => STEP_HUES[draft.currentStep]);
   return (
     <ScreenFrame hue={hue}>

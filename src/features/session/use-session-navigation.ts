@@ -1,4 +1,4 @@
-import { type Href, router, useFocusEffect } from "expo-router";
+import { type Href, router, useFocusEffect, useIsFocused } from "expo-router";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { BackHandler, Keyboard } from "react-native";
 
@@ -74,10 +74,12 @@ export function useSessionNavigation(savedSession: CompletedSession | undefined)
 
 function useDoubleTapGuard(positionKey: string | undefined): (action: () => void) => void {
   const lastChangeTime = useRef(0);
-  // The interval restarts once the new screen has rendered, which on a slow phone is well after the tap.
+  // The interval restarts once a new position has rendered, which on a slow phone is well after the tap,
+  // and when a screen above this one closes.
+  const isFocused = useIsFocused();
   useEffect(() => {
     lastChangeTime.current = Date.now();
-  }, [positionKey]);
+  }, [positionKey, isFocused]);
   return useCallback((action) => {
     if (Math.abs(Date.now() - lastChangeTime.current) < DOUBLE_TAP_INTERVAL_MS) return;
     lastChangeTime.current = Date.now();

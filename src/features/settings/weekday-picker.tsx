@@ -4,8 +4,12 @@ import { View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
 import { useFirstWeekday } from "@/components/use-first-weekday";
+import { useLayout } from "@/design-system/layout";
 import { formatWeekday } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
+
+/** Seven 48-point touch targets and the panel around them. */
+const MIN_SINGLE_ROW_WIDTH = 346;
 
 interface WeekdayPickerProps {
   weekdays: number[];
@@ -15,6 +19,8 @@ interface WeekdayPickerProps {
 export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactElement {
   const { t, language } = useTranslator();
   const firstWeekday = useFirstWeekday();
+  const { contentWidth, isLargeText } = useLayout();
+  const columnCount = isLargeText ? 3 : contentWidth < MIN_SINGLE_ROW_WIDTH ? 4 : 7;
   const orderedWeekdays = Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
   return (
     <View role="group" aria-label={t("reminders.weekdays")} className="flex-row flex-wrap justify-center">
@@ -29,10 +35,11 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             role="checkbox"
             label={formatWeekday(weekday, "long", language)}
             aria-checked={isChecked}
+            style={{ width: `${99.9 / columnCount}%` }}
             onPress={() => onChange(toggledWeekdays)}
           >
             <View
-              className={`m-0.5 min-h-11 min-w-11 items-center justify-center rounded-pill px-1.5 ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
+              className={`m-0.5 min-h-11 min-w-11 items-center justify-center rounded-pill ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
             >
               <AppText variant="caption" tone={isChecked ? "onPrimary" : "secondary"}>
                 {formatWeekday(weekday, "short", language)}

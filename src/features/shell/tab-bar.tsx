@@ -39,11 +39,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             label={t(labelKey)}
             aria-selected={isSelected}
-            style={{ width: isLargeText ? "50%" : "25%" }}
+            style={isLargeText ? { width: "50%" } : { flexGrow: 1, minWidth: "20%" }}
             onPress={() => navigation.navigate(routeName)}
           >
             <View
-              className={`items-center justify-center ${isLargeText ? "min-h-12" : "min-h-[54px]"} ${isTablet ? "flex-row gap-2" : "gap-0.5"} ${isSelected ? "bg-primary/15" : "bg-transparent"}`}
+              className={`items-center justify-center px-1.5 ${isLargeText ? "min-h-12" : "min-h-[54px]"} ${isTablet ? "flex-row gap-2" : "gap-0.5"} ${isSelected ? "bg-primary/15" : "bg-transparent"}`}
             >
               {!isLargeText && (
                 <Icon

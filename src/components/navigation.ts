@@ -1,7 +1,0 @@
-import { router } from "expo-router";
-
-/** A screen opened by a deep link has nothing behind it, so it returns to Home. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace("/");
-}
