@@ -5,6 +5,7 @@ import { encodeDocument } from "@/storage/documents";
 import { DOCUMENT_KEYS, getSessionKey } from "@/storage/keys";
 
 import { createFullSession, createTypicalSession } from "./sample-sessions";
+import { replaceWithSkipCards, replaceWithUnknownCards } from "./sample-variants";
 
 type Entry = [key: string, value: string];
 
@@ -21,6 +22,7 @@ const COUPLE_NAMES = ["Marta", "Luca"];
  * - `history-<n>`: n daily sessions
  * - `individual-<position>`, `collective-<position>`, `full-<position>`: a draft beside the typical history,
  *   where position is a step from 1 to 7, `board` or `participants`
+ * - `skipped-<position>`, `unknown-<position>`: such a draft with only skip cards, or with unbundled card ids
  */
 export function createSampleEntries(name: string, languageCode: string | null): Entry[] {
   const language = getDefaultLanguage([languageCode]);
@@ -47,6 +49,9 @@ function createDataEntries(name: string, language: Language): Entry[] {
   if (kind === "individual") return withDraft(createTypicalSession(draftOptions));
   if (kind === "collective") return withDraft(createTypicalSession(draftOptions, [...COUPLE_NAMES, "Inés"]));
   if (kind === "full") return withDraft(createFullSession(draftOptions));
+  if (kind === "skipped")
+    return withDraft(replaceWithSkipCards(createTypicalSession(draftOptions, COUPLE_NAMES)));
+  if (kind === "unknown") return withDraft(replaceWithUnknownCards(createTypicalSession(draftOptions)));
   throw new Error(`Unknown sample name: ${name}`);
 }
 

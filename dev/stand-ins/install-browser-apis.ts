@@ -1,6 +1,6 @@
 import { AccessibilityInfo, BackHandler } from "react-native";
 
-/** Adds the React Native calls that react-native-web omits or answers with a console error. */
+/** Adds the React Native behaviour that react-native-web omits or answers with a console error. */
 export function installBrowserApis(): void {
   // The browser announces `role="alert"` elements by itself.
   AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
@@ -11,4 +11,6 @@ export function installBrowserApis(): void {
     handle.focus({ preventScroll: true });
   };
   BackHandler.addEventListener = () => ({ remove: () => undefined });
+  // A phone draws no focus ring around a text input; the caret shows the focus.
+  document.head.insertAdjacentHTML("beforeend", "<style>input, textarea { outline: none; }</style>");
 }
