@@ -1,4 +1,3 @@
-import { getLocales } from "expo-localization";
 import { type ReactElement, useState } from "react";
 
 import { InfoRow } from "@/components/info-row";
@@ -8,13 +7,14 @@ import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
 import { ScreenTitle } from "@/components/screen-title";
 import { SUPPORT_REGIONS } from "@/content/support-lines";
+import { getDeviceRegionCode } from "@/features/crisis-support/device-region";
 import { PhoneNumberPanel } from "@/features/crisis-support/phone-number-panel";
 import { RegionPicker } from "@/features/crisis-support/region-picker";
 import { useTranslator } from "@/i18n/use-translator";
 
 export default function HelpScreen(): ReactElement {
   const { t, language } = useTranslator();
-  const [regionCode, setRegionCode] = useState(() => getLocales()[0].regionCode);
+  const [regionCode, setRegionCode] = useState(getDeviceRegionCode);
   const region = SUPPORT_REGIONS.find(({ code }) => code === regionCode);
   return (
     <ScreenFrame hue="aqua">

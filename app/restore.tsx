@@ -6,6 +6,7 @@ import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
 import { ScreenTitle } from "@/components/screen-title";
+import { useAsyncAction } from "@/components/use-async-action";
 import { useNavigateBack } from "@/components/use-navigate-back";
 import { RestoreStatus } from "@/features/settings/restore-status";
 import { useRestore } from "@/features/settings/use-restore";
@@ -16,7 +17,8 @@ export default function RestoreScreen(): ReactElement {
   const { t } = useTranslator();
   const navigateBack = useNavigateBack();
   const { state, chooseFile, restorePlan } = useRestore();
-  const isBusy = state.stage === "checking" || state.stage === "restoring";
+  const choosingFile = useAsyncAction(chooseFile);
+  const isBusy = choosingFile.isRunning || state.stage === "restoring";
   const plan = state.stage === "preview" && !isRestorePlanEmpty(state.plan) ? state.plan : undefined;
   return (
     <ScreenFrame hue="mint">
@@ -38,7 +40,7 @@ export default function RestoreScreen(): ReactElement {
             variant={plan ? "outline" : "primary"}
             icon="document-outline"
             isDisabled={isBusy}
-            onPress={() => void chooseFile()}
+            onPress={choosingFile.run}
           />
         )}
       </ScreenFooter>

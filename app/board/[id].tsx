@@ -8,7 +8,7 @@ import { useNavigateBack } from "@/components/use-navigate-back";
 import type { CompletedSession } from "@/domain/session";
 import { DeleteSessionButton } from "@/features/board/delete-session-button";
 import { MissingSessionScreen } from "@/features/board/missing-session-screen";
-import { ScreenBoard } from "@/features/board/screen-board";
+import { TitledBoard } from "@/features/board/titled-board";
 import { ShareButton } from "@/features/board/share-button";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useCompletedSession, useStores } from "@/store/stores-provider";
@@ -39,7 +39,7 @@ export default function SavedBoardScreen(): ReactElement {
           </ScreenHeader>
         }
       >
-        <ScreenBoard session={session} localDate={session.completedLocalDate} />
+        <TitledBoard session={session} localDate={session.completedLocalDate} />
         <DeleteSessionButton onDelete={deleteSession} />
       </ScreenBody>
     </ScreenFrame>

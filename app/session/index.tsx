@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import type { CompletedSession } from "@/domain/session";
 import { DraftBoard } from "@/features/session/draft-board";
-import { HandBackDialog } from "@/features/session/hand-back-dialog";
+import { ExitDialog } from "@/features/session/exit-dialog";
 import { ModeChoice } from "@/features/session/mode-choice";
 import { ParticipantList } from "@/features/session/participant-list";
 import { SaveConfirmation } from "@/features/session/save-confirmation";
@@ -31,7 +31,7 @@ export default function SessionScreen(): ReactElement {
   return (
     <>
       {renderScreen()}
-      {navigation.handBack && <HandBackDialog {...navigation.handBack} />}
+      {navigation.exitConfirmation && <ExitDialog {...navigation.exitConfirmation} />}
     </>
   );
 }

@@ -5,13 +5,14 @@ import { ScreenTitle } from "@/components/screen-title";
 import { getCurrentSelections } from "@/domain/selections";
 import { NoteEditor } from "@/features/session/note-editor";
 import { TextEntryScreen } from "@/features/session/text-entry-screen";
+import { useIsCollective } from "@/features/session/use-is-collective";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
 
 export default function NotesScreen(): ReactElement {
   const { t } = useTranslator();
   const selections = useDraft(useShallow(getCurrentSelections));
-  const isCollective = useDraft((draft) => draft.mode === "collective");
+  const isCollective = useIsCollective();
   return (
     <TextEntryScreen>
       <ScreenTitle

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import type { Hue } from "@/design-system/tokens";
 
 import { Chip } from "./chip";
+import { ChipRow } from "./chip-row";
 
 export interface Option<Value> {
   value: Value;
@@ -18,7 +18,7 @@ export interface OptionGroupProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** A single choice among chips, which wrap onto as many lines as they need. */
+/** A single choice among chips. */
 export function ChipGroup<Value extends string>({
   label,
   options,
@@ -26,7 +26,7 @@ export function ChipGroup<Value extends string>({
   onChange,
 }: OptionGroupProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} className="mx-[-3px] flex-row flex-wrap">
+    <ChipRow role="radiogroup" aria-label={label}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -37,6 +37,6 @@ export function ChipGroup<Value extends string>({
           onPress={() => onChange(option.value)}
         />
       ))}
-    </View>
+    </ChipRow>
   );
 }

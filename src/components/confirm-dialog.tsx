@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
-import { Modal as NativeModal, ScrollView, View } from "react-native";
+import { Modal as NativeModal, ScrollView, useWindowDimensions, View } from "react-native";
 import { Modal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTranslator } from "@/i18n/use-translator";
 
 import { AppText } from "./app-text";
 import { Button, type ButtonProps } from "./button";
+
+const MAX_WIDTH = 420;
+const MARGIN = 16;
 
 interface ConfirmDialogProps {
   title: string;
@@ -16,8 +20,8 @@ interface ConfirmDialogProps {
 }
 
 /**
- * Open while it is mounted. The native modal confines the screen reader; Paper's Modal stands in
- * for its Dialog, whose backdrop label cannot be translated.
+ * Open while it is mounted. The native modal confines the screen reader; Paper's Modal replaces
+ * its Dialog, whose backdrop label cannot be translated.
  */
 export function ConfirmDialog({
   title,
@@ -27,6 +31,13 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslator();
+  const { width, height } = useWindowDimensions();
+  const { top, bottom } = useSafeAreaInsets();
+  // In points, because Paper splits this style over two views on iOS, where percentages would refer to each other.
+  const size = {
+    width: Math.min(MAX_WIDTH, width - 2 * MARGIN),
+    maxHeight: height - top - bottom - 2 * MARGIN,
+  };
   return (
     <NativeModal
       transparent
@@ -39,7 +50,7 @@ export function ConfirmDialog({
       <Modal
         visible
         overlayAccessibilityLabel={t("common.closeDialog")}
-        contentContainerStyle={{ alignSelf: "center", width: "90%", maxWidth: 420, maxHeight: "92%" }}
+        contentContainerStyle={{ alignSelf: "center", ...size }}
         onDismiss={onCancel}
       >
         <View className="shrink overflow-hidden rounded-[28px] border border-surfaceSelected bg-surfaceRaised">

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 
 import { colors } from "@/design-system/tokens";
 import { useTranslator } from "@/i18n/use-translator";
 
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
+import { PlainTextInput } from "./plain-text-input";
 
 const MAX_QUERY_LENGTH = 80;
 
@@ -20,19 +21,14 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
   return (
     <View className="flex-row items-center gap-2 rounded-pill bg-highlight/[0.07] pl-4">
       <Icon name="search-outline" color={colors.textMuted} />
-      <TextInput
+      <PlainTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
-        selectionColor={colors.primary}
-        keyboardAppearance="dark"
         returnKeyType="search"
         autoCapitalize="none"
-        autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
         maxFontSizeMultiplier={1.4}
-        className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-text"
         value={query}
         onChangeText={onChange}
       />

@@ -17,6 +17,7 @@ import { Icon } from "./icon";
 import { Panel } from "./panel";
 import { Touchable } from "./touchable";
 
+const MAX_AGE_IN_DAYS_WITHOUT_YEAR = 300;
 const THUMBNAIL_STEPS = [STEP_BY_DECK.feeling, STEP_BY_DECK.need, STEP_BY_DECK.emotion];
 
 interface SessionRowProps {
@@ -56,5 +57,9 @@ function formatSessionDate(localDate: string, today: string, { t, language }: Tr
   const ageInDays = getDayNumber(today) - getDayNumber(localDate);
   if (ageInDays === 0) return t("common.today");
   if (ageInDays === 1) return t("common.yesterday");
-  return formatLocalDate(localDate, ageInDays < 300 ? "dayMonth" : "dayMonthYear", language);
+  return formatLocalDate(
+    localDate,
+    ageInDays < MAX_AGE_IN_DAYS_WITHOUT_YEAR ? "dayMonth" : "dayMonthYear",
+    language,
+  );
 }

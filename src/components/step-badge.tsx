@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { applyOpacity } from "@/design-system/color";
 import { colors, hues, STEP_HUES } from "@/design-system/tokens";
 import type { Step } from "@/domain/steps";
 
@@ -16,7 +17,10 @@ interface StepBadgeProps {
 export function StepBadge({ step, size, isUpcoming = false, hasHalo = false }: StepBadgeProps): ReactElement {
   const { deep } = hues[STEP_HUES[step]];
   return (
-    <View className="rounded-pill" style={hasHalo && { padding: 4, backgroundColor: `${deep}4D` }}>
+    <View
+      className="rounded-pill"
+      style={hasHalo && { padding: 4, backgroundColor: applyOpacity(deep, 0.3) }}
+    >
       <View
         className="items-center justify-center rounded-pill border"
         style={{

@@ -30,3 +30,23 @@ export const SUPPORT_REGIONS: SupportRegion[] = [
   createRegion("MX", "911", "800 911 2000", { en: "Mexico", es: "México", it: "Messico" }),
   createRegion("US", "911", "988", { en: "United States", es: "Estados Unidos", it: "Stati Uniti" }),
 ];
+
+/** IANA zones by region code, with the older aliases that devices still report. */
+const TIME_ZONE_PATTERNS: Record<string, RegExp> = {
+  AR: /^America\/(Argentina\/.+|Buenos_Aires|Catamarca|Cordoba|Jujuy|Mendoza)$/,
+  AU: /^Australia\//,
+  CA: /^America\/(Toronto|Montreal|Vancouver|Edmonton|Winnipeg|Regina|Halifax|Moncton|St_Johns|Whitehorse|Yellowknife|Iqaluit)$/,
+  CL: /^(America\/(Santiago|Punta_Arenas|Coyhaique)|Pacific\/Easter)$/,
+  CO: /^America\/Bogota$/,
+  ES: /^(Europe\/Madrid|Atlantic\/Canary|Africa\/Ceuta)$/,
+  GB: /^Europe\/London$/,
+  IE: /^Europe\/Dublin$/,
+  IT: /^Europe\/Rome$/,
+  MX: /^America\/(Mexico_City|Monterrey|Merida|Cancun|Matamoros|Chihuahua|Ciudad_Juarez|Ojinaga|Mazatlan|Bahia_Banderas|Hermosillo|Tijuana)$/,
+  US: /^(America\/(New_York|Detroit|Chicago|Denver|Boise|Phoenix|Los_Angeles|Anchorage|Juneau|Indianapolis|Louisville|(Indiana|Kentucky|North_Dakota)\/.+)|Pacific\/Honolulu)$/,
+};
+
+/** Returns `undefined` for a zone of an unlisted region, which then gets the general notice. */
+export function findRegionCodeByTimeZone(timeZone: string): string | undefined {
+  return SUPPORT_REGIONS.find(({ code }) => TIME_ZONE_PATTERNS[code]?.test(timeZone))?.code;
+}

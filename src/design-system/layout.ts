@@ -72,3 +72,8 @@ export function useLayout(): Layout {
   const { left, right } = useSafeAreaInsets();
   return calculateLayout(width - left - right, height, fontScale);
 }
+
+/** Rounded down, so that floating-point error cannot push the last column onto a new line. */
+export function getColumnWidth(columnCount: number): `${number}%` {
+  return `${Math.floor(9999 / columnCount) / 100}%`;
+}

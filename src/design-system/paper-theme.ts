@@ -1,15 +1,17 @@
-import { configureFonts, MD3DarkTheme, type MD3Theme } from "react-native-paper";
+import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 
 import { colors, fontFamilies, radii } from "./tokens";
 
+/** Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing it would bundle every Paper component. */
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   roundness: radii.field,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 },
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     onPrimary: colors.onPrimary,
     background: colors.surface,
@@ -17,6 +19,8 @@ export const paperTheme: MD3Theme = {
     surfaceVariant: colors.surfaceRaised,
     onSurface: colors.text,
     onSurfaceVariant: colors.textMuted,
+    onSurfaceDisabled: colors.textMuted,
+    surfaceDisabled: colors.surfaceSelected,
     outline: colors.controlBorder,
     error: colors.danger,
     backdrop: colors.scrim,

@@ -177,6 +177,7 @@ export const en = {
   },
   board: {
     title: "Your board",
+    collectiveTitle: "Your shared board",
     phase: "%{step}. %{name}",
     save: "Save",
     saveFailed:
@@ -226,7 +227,7 @@ export const en = {
     unpin: "Unpin this card",
     pinnedAnnouncement: "%{card} pinned",
     unpinnedAnnouncement: "%{card} unpinned",
-    emptyPinnedTitle: "Nothing pinned yet",
+    emptyPinnedTitle: "No pinned cards here",
     emptyPinned: "Long-press a card to pin it.",
     noMatchTitle: "No cards match",
     noMatchBody: "Try another word, or look through the deck.",

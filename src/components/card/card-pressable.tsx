@@ -7,7 +7,7 @@ import { PRESS_DURATION_MS, PRESSED_SCALE } from "@/design-system/motion";
 
 const LONG_PRESS_DURATION_MS = 450;
 
-export interface CardAction {
+export interface AccessibilityAction {
   name: string;
   label: string;
   run: () => void;
@@ -17,10 +17,10 @@ interface CardPressableProps {
   label: string;
   role: Role;
   isChecked?: boolean;
-  gestureTestId: string;
+  cardId: string;
   /** Runs on a long press, and as an accessibility action for people who cannot long-press. */
-  longPressAction: CardAction;
-  extraAction?: CardAction;
+  longPressAction: AccessibilityAction;
+  extraAction?: AccessibilityAction;
   onPress: () => void;
   children: ReactNode;
 }
@@ -29,7 +29,7 @@ export function CardPressable({
   label,
   role,
   isChecked,
-  gestureTestId,
+  cardId,
   longPressAction,
   extraAction,
   onPress,
@@ -40,7 +40,7 @@ export function CardPressable({
   const longPress = Gesture.LongPress()
     .minDuration(LONG_PRESS_DURATION_MS)
     .runOnJS(true)
-    .withTestId(gestureTestId)
+    .withTestId(cardId)
     .onStart(longPressAction.run);
   const actions = extraAction ? [longPressAction, extraAction] : [longPressAction];
 
@@ -60,7 +60,7 @@ export function CardPressable({
           onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: PRESS_DURATION_MS }))}
           onPressOut={() => scale.set(withTiming(1, { duration: PRESS_DURATION_MS }))}
           onPress={onPress}
-          // Without a long-press handler of its own, Pressable reports the release of a long press as a press.
+          // The gesture above runs the action. Without a handler here, the release would also count as a press.
           onLongPress={() => undefined}
         >
           {children}

@@ -10,7 +10,7 @@ import { useTranslator } from "@/i18n/use-translator";
 
 import { getArtwork } from "./card-appearance";
 import { CardArtwork } from "./card-artwork";
-import { type CardAction, CardPressable } from "./card-pressable";
+import { type AccessibilityAction, CardPressable } from "./card-pressable";
 import { PhraseFace } from "./phrase-face";
 import { useCardPin } from "./use-card-pin";
 
@@ -22,7 +22,7 @@ interface CardTileProps {
   sessionId?: string;
   hidesEarlierPins?: boolean;
   /** Offered to screen readers beside pinning. */
-  extraAction?: CardAction;
+  extraAction?: AccessibilityAction;
   onPress: (card: Card) => void;
 }
 
@@ -42,7 +42,7 @@ export function CardTile({
     card.deck === "phrase" ? "border-transparent bg-transparent" : "border-border bg-surface";
   return (
     <CardPressable
-      gestureTestId={card.id}
+      cardId={card.id}
       role={role}
       label={isPinned ? `${label} ${t("cards.pinnedState")}` : label}
       isChecked={isSelected}

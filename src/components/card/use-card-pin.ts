@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useStore } from "zustand";
 
 import { announceMessage } from "@/components/accessibility";
@@ -6,22 +7,25 @@ import { triggerHaptic } from "@/design-system/haptics";
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";
 
-import type { CardAction } from "./card-pressable";
+import type { AccessibilityAction } from "./card-pressable";
 
 /** `hidesEarlierPins` keeps the owner's pins from other sessions out of sight while the phone is passed around. */
 export function useCardPin(
   card: Card,
   sessionId?: string,
   hidesEarlierPins = false,
-): { isPinned: boolean; pinAction: CardAction } {
+): { isPinned: boolean; pinAction: AccessibilityAction } {
   const { t, language } = useTranslator();
   const { pins } = useStores();
-  const isPinned = useStore(pins, ({ value }) =>
-    value.some((pin) => pin.cardId === card.id && (!hidesEarlierPins || pin.sessionId === sessionId)),
-  );
+  const pin = useStore(pins, ({ value }) => value.find(({ cardId }) => cardId === card.id));
+  const isPinHidden = hidesEarlierPins && pin !== undefined && pin.sessionId !== sessionId;
+  // A long press on a card with a hidden pin toggles only the badge, so that it neither reveals nor removes the pin.
+  const [badgedCardId, setBadgedCardId] = useState<string>();
+  const isPinned = isPinHidden ? badgedCardId === card.id : pin !== undefined;
 
   function togglePin(): void {
-    pins.setPinned(card.id, !isPinned, sessionId);
+    if (isPinHidden) setBadgedCardId(isPinned ? undefined : card.id);
+    else pins.setPinned(card.id, !isPinned, sessionId);
     triggerHaptic();
     const messageKey = isPinned ? "cards.unpinnedAnnouncement" : "cards.pinnedAnnouncement";
     announceMessage(t(messageKey, { card: card.label[language] }));

@@ -16,7 +16,7 @@ import { BREATH_DURATION_MS } from "@/design-system/motion";
 
 const SCALE_AMPLITUDE = 0.04;
 
-/** Breathes while the screen is focused, and stays still under reduced motion. */
+/** Animates the scale while the screen is focused, and stays still under reduced motion. */
 export function useBreathingStyle(): AnimatedStyle<ViewStyle> {
   const cycleCount = useSharedValue(0);
   const isMotionReduced = useReducedMotion();

@@ -18,8 +18,8 @@ export function ContentColumn({
 }: ContentColumnProps): ReactElement {
   return (
     <View
-      className={`w-full self-center px-5 ${className}`}
-      style={{ maxWidth: CONTENT_WIDTHS[width] + 2 * SCREEN_PADDING }}
+      className={`w-full self-center ${className}`}
+      style={{ paddingHorizontal: SCREEN_PADDING, maxWidth: CONTENT_WIDTHS[width] + 2 * SCREEN_PADDING }}
       {...props}
     />
   );

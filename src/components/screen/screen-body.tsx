@@ -23,6 +23,7 @@ export function ScreenBody({ header, width, isCentered = false, children }: Scre
   const { hasScrollingHeader } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const scrollOffsetRef = useRef(0);
   const isKeyboardVisible = useIsKeyboardVisible();
   const [viewportHeight, setViewportHeight] = useState(0);
 
@@ -31,8 +32,8 @@ export function ScreenBody({ header, width, isCentered = false, children }: Scre
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       contentRef.current,
       (_left, top, _width, height) => {
-        const offset = Math.min(top, top + height + FOCUSED_INPUT_MARGIN - viewportHeight);
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, offset) });
+        const minOffset = top + height + FOCUSED_INPUT_MARGIN - viewportHeight;
+        scrollViewRef.current?.scrollTo({ y: Math.min(top, Math.max(minOffset, scrollOffsetRef.current)) });
       },
     );
   }, [isKeyboardVisible, viewportHeight]);
@@ -46,6 +47,10 @@ export function ScreenBody({ header, width, isCentered = false, children }: Scre
         contentContainerClassName="grow"
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={100}
+        onScroll={({ nativeEvent }) => {
+          scrollOffsetRef.current = nativeEvent.contentOffset.y;
+        }}
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       >
         <View

@@ -5,7 +5,7 @@ import { AppText } from "@/components/app-text";
 import { Panel } from "@/components/panel";
 import { ParticipantTag } from "@/components/participant-tag";
 import { getSelections, type Participant } from "@/domain/session";
-import { type Step, STEPS } from "@/domain/steps";
+import { type Step, STEP_BY_DECK, STEPS } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
 
 import { useBoard } from "./board-context";
@@ -84,13 +84,13 @@ const ParticipantCell = memo(function ParticipantCell({
         <ParticipantTag participant={participant} participants={session.participants} />
       )}
       {selections.map((selection) =>
-        step === 7 ? (
+        step === STEP_BY_DECK.phrase ? (
           <BoardPhrase key={selection.id} selection={selection} isCompact />
         ) : (
           <SelectionTile key={selection.id} selection={selection} />
         ),
       )}
-      {step === 3 && <BoardFigure selections={selections} />}
+      {step === STEP_BY_DECK.sensation && <BoardFigure selections={selections} />}
     </View>
   );
 });

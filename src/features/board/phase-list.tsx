@@ -3,8 +3,9 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { ParticipantTag } from "@/components/participant-tag";
+import { getColumnWidth } from "@/design-system/layout";
 import { getSelections } from "@/domain/session";
-import { type Step, STEPS } from "@/domain/steps";
+import { type Step, STEP_BY_DECK, STEPS } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
 
 import { useBoard } from "./board-context";
@@ -69,15 +70,11 @@ function ParticipantGroups({
       {participants.map((participant) => {
         const selections = getSelections(session, step, participant.id);
         return (
-          <View
-            key={participant.id}
-            className="gap-1.5 px-2"
-            style={{ width: `${Math.floor(1000 / columnCount) / 10}%` }}
-          >
+          <View key={participant.id} className="gap-1.5 px-2" style={{ width: getColumnWidth(columnCount) }}>
             {session.mode === "collective" && (
               <ParticipantTag participant={participant} participants={participants} />
             )}
-            {step === 7 ? (
+            {step === STEP_BY_DECK.phrase ? (
               selections.map((selection) => (
                 <BoardPhrase
                   key={selection.id}
@@ -92,7 +89,7 @@ function ParticipantGroups({
                     <SelectionChip key={selection.id} selection={selection} />
                   ))}
                 </View>
-                {step === 3 && <BoardFigure selections={selections} />}
+                {step === STEP_BY_DECK.sensation && <BoardFigure selections={selections} />}
               </View>
             )}
           </View>

@@ -2,34 +2,33 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { getArtwork, getSelectionLabel } from "@/components/card/card-appearance";
+import { getArtwork } from "@/components/card/card-appearance";
 import { CardArtwork } from "@/components/card/card-artwork";
+import { Icon } from "@/components/icon";
 import { hues } from "@/design-system/tokens";
 import type { Selection } from "@/domain/session";
-import { useTranslator } from "@/i18n/use-translator";
 
-import { useBoard } from "./board-context";
 import { SelectionNote } from "./selection-note";
-import { SharedBadge } from "./shared-badge";
+import { useSelectionDescription } from "./use-selection-description";
 
 /** A selection in the column layout. */
 export function SelectionTile({ selection }: { selection: Selection }): ReactElement {
-  const translator = useTranslator();
-  const isShared = useBoard().sharedCardIds.has(selection.cardId);
+  const { label, isShared, accessibleName } = useSelectionDescription(selection);
   return (
     <View
       accessible
+      aria-label={accessibleName}
       className="gap-1 rounded-[20px] border border-surfaceRaised bg-surfaceRaised p-[3px] pb-1.5"
       style={isShared && { borderColor: hues.gold.deep }}
     >
       <CardArtwork {...getArtwork(selection.cardId)} height={64} />
       <AppText variant="smallStrong" className="px-1.5">
-        {getSelectionLabel(selection, translator)}
+        {label}
       </AppText>
       <SelectionNote note={selection.note} />
       {isShared && (
         <View className="absolute right-2 top-2 rounded-pill bg-onPrimary p-1">
-          <SharedBadge />
+          <Icon name="link" size={15} color={hues.gold.light} />
         </View>
       )}
     </View>

@@ -5,6 +5,7 @@ import { AppText } from "@/components/app-text";
 import { getSelectionLabel } from "@/components/card/card-appearance";
 import { CardThumbnail } from "@/components/card/card-thumbnail";
 import { TextButton } from "@/components/text-button";
+import { applyOpacity } from "@/design-system/color";
 import { hues } from "@/design-system/tokens";
 import { getDistinctName } from "@/domain/participants";
 import type { SharedCard } from "@/domain/shared-cards";
@@ -33,7 +34,7 @@ export function SharedCardsPanel({ sharedCards, isWide }: SharedCardsPanelProps)
   return (
     <View
       className={`rounded-panel border bg-surface p-4 ${isWide ? "flex-row items-center gap-6" : "gap-3"}`}
-      style={{ borderColor: `${hues.gold.deep}70` }}
+      style={{ borderColor: applyOpacity(hues.gold.deep, 0.45) }}
     >
       <View className="gap-1">
         <AppText role="heading" variant="overline" style={{ color: hues.gold.light }}>

@@ -15,7 +15,7 @@ import { formatLocalDate } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
 const CHART_HEIGHT = 170;
-/** The panel's border and horizontal padding around the chart. */
+/** The panel's left and right border. */
 const CHART_INSET = 2;
 const EMPTY_BAR_HEIGHT = 4;
 const MIN_AXIS_MAXIMUM = 3;
@@ -60,7 +60,7 @@ export function WeekChart({ sessions }: { sessions: CompletedSession[] }): React
       <View accessible role="img" aria-label={textEquivalent}>
         <View aria-hidden className="-mb-4 -mt-2">
           <BarChart
-            data={weeks.map((week) => ({ ...week }))}
+            data={weeks.map(({ weekStart, sessionCount }) => ({ weekStart, sessionCount }))}
             xKey="weekStart"
             yKey="sessionCount"
             width={contentWidth - CHART_INSET}

@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { ButtonRow } from "@/components/button-row";
 import { ConfirmDialog } from "@/components/confirm-dialog";
+import { applyOpacity } from "@/design-system/color";
 import { colors, hues, STEP_HUES } from "@/design-system/tokens";
 import { STEPS } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
@@ -30,7 +31,10 @@ export function DraftBanner(): ReactElement | null {
   const hue = hues[STEP_HUES[currentStep]];
   const stepLabel = `${t("session.stepCounter", { step: currentStep })} · ${t(`phases.${currentStep}`)}`;
   return (
-    <View className="gap-2 rounded-panel border bg-surface p-4" style={{ borderColor: `${hue.deep}80` }}>
+    <View
+      className="gap-2 rounded-panel border bg-surface p-4"
+      style={{ borderColor: applyOpacity(hue.deep, 0.5) }}
+    >
       <AppText variant="overline" style={{ color: hue.deep }}>
         {isAtBoard ? t("home.readyToSave") : stepLabel}
       </AppText>

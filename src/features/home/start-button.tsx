@@ -14,10 +14,10 @@ export function StartButton({ label }: { label: string }): ReactElement {
   const stores = useStores();
   const hasDraft = useStore(stores.draft, ({ value }) => value !== null);
   const isDraftUnreadable = useStore(stores.draft, ({ readProblem }) => readProblem === "failed");
-  const [isAsking, setIsAsking] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function openSession(): void {
-    setIsAsking(false);
+    setIsDialogOpen(false);
     router.navigate("/session");
   }
 
@@ -31,9 +31,9 @@ export function StartButton({ label }: { label: string }): ReactElement {
       <Button
         label={label}
         variant={hasDraft ? "outline" : "primary"}
-        onPress={hasDraft || isDraftUnreadable ? () => setIsAsking(true) : openSession}
+        onPress={hasDraft || isDraftUnreadable ? () => setIsDialogOpen(true) : openSession}
       />
-      {isAsking && (
+      {isDialogOpen && (
         <ConfirmDialog
           title={t(isDraftUnreadable ? "home.unreadableDraftTitle" : "home.draftExistsTitle")}
           body={t(isDraftUnreadable ? "home.unreadableDraftBody" : "home.draftExistsBody")}
@@ -43,7 +43,7 @@ export function StartButton({ label }: { label: string }): ReactElement {
               : { label: t("common.continue"), onPress: openSession },
             { label: t("home.discardAndStart"), variant: "dangerOutline", onPress: discardAndStart },
           ]}
-          onCancel={() => setIsAsking(false)}
+          onCancel={() => setIsDialogOpen(false)}
         />
       )}
     </>

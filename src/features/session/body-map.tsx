@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
-import { BodyFigure, getBodyRegions } from "@/components/body-figure";
+import { BodyFigure, FIGURE_ASPECT_RATIO, getBodyRegions } from "@/components/body-figure";
 import { useLayout } from "@/design-system/layout";
 import { getCurrentSelections } from "@/domain/selections";
 import { useDraft } from "@/store/stores-provider";
@@ -27,15 +27,13 @@ interface BodyMapProps {
 
 export function BodyMap({ filter, onFilter, children }: BodyMapProps): ReactElement {
   const { isLargeText, isShort } = useLayout();
+  const height = isShort && !isLargeText ? FIGURE_HEIGHTS.short : FIGURE_HEIGHTS.regular;
   const glowingRegions = useDraft(useShallow((draft) => getBodyRegions(getCurrentSelections(draft)))) ?? [];
   return (
     <View className={isLargeText ? "flex-col-reverse gap-2" : "flex-row items-center gap-3"}>
-      <View aria-hidden className="self-center">
-        <BodyFigure
-          height={isShort && !isLargeText ? FIGURE_HEIGHTS.short : FIGURE_HEIGHTS.regular}
-          glowingRegions={glowingRegions}
-          filterRegion={filter}
-        />
+      {/* Yoga resolves the percentages of the touch areas only against an explicit size. */}
+      <View aria-hidden className="self-center" style={{ width: height * FIGURE_ASPECT_RATIO, height }}>
+        <BodyFigure height={height} glowingRegions={glowingRegions} filterRegion={filter} />
         {REGION_AREAS.map(({ region, className }) => (
           <Pressable
             key={region}

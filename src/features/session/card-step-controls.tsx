@@ -11,12 +11,12 @@ import { useLayout } from "@/design-system/layout";
 import { STEP_HUES } from "@/design-system/tokens";
 import { type CardStep, DECK_BY_STEP } from "@/domain/steps";
 import { useTranslator } from "@/i18n/use-translator";
-import { useDraft } from "@/store/stores-provider";
 
 import { BodyMap } from "./body-map";
 import { CustomPhraseButton } from "./custom-phrase-button";
 import { SkipToggle } from "./skip-toggle";
 import { StepQuestion } from "./step-question";
+import { useIsCollective } from "./use-is-collective";
 
 /** Any other filter is the id of a card group. */
 export const ALL_FILTER = "all";
@@ -31,7 +31,7 @@ interface CardStepControlsProps {
   onToggle: (card: Card) => void;
 }
 
-/** Everything above a step's grid. On a small phone the chips wait behind a button, so that cards show at once. */
+/** Everything above a step's grid. On a small phone the chips are collapsed, so that cards show at once. */
 export function CardStepControls({
   step,
   query,
@@ -42,7 +42,7 @@ export function CardStepControls({
 }: CardStepControlsProps): ReactElement {
   const { t, language } = useTranslator();
   const { isTablet, isShort, isLargeText } = useLayout();
-  const isCollective = useDraft(({ mode }) => mode === "collective");
+  const isCollective = useIsCollective();
   const [areChipsRequested, setAreChipsRequested] = useState(false);
   const deck = DECK_BY_STEP[step];
   const { groups, skipCard } = DECK_CONTENTS[deck];

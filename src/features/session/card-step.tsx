@@ -1,7 +1,7 @@
 import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 
 import { CardGrid } from "@/components/card/card-grid";
-import type { CardAction } from "@/components/card/card-pressable";
+import type { AccessibilityAction } from "@/components/card/card-pressable";
 import { usePinnedCards } from "@/components/card/use-pinned-cards";
 import type { Card } from "@/content/card";
 import { DECK_CONTENTS, searchCards } from "@/content/cards";
@@ -14,7 +14,7 @@ import { SelectableCardTile } from "./selectable-card-tile";
 interface CardStepProps {
   step: CardStepNumber;
   header?: ReactElement;
-  forwardAction: CardAction;
+  forwardAction: AccessibilityAction;
   onToggle: (card: Card) => void;
 }
 

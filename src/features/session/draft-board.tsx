@@ -13,7 +13,7 @@ import { useAsyncAction } from "@/components/use-async-action";
 import { useToday } from "@/components/use-today";
 import { triggerHaptic } from "@/design-system/haptics";
 import type { CompletedSession } from "@/domain/session";
-import { ScreenBoard } from "@/features/board/screen-board";
+import { TitledBoard } from "@/features/board/titled-board";
 import { ShareButton } from "@/features/board/share-button";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
@@ -47,11 +47,11 @@ export function DraftBoard({ navigation, onSaved }: DraftBoardProps): ReactEleme
           <ScreenHeader onBack={navigation.goBack}>
             <HelpLink />
             <ShareButton sessionId={session.id} />
-            <IconButton label={t("common.close")} icon="close" onPress={navigation.leave} />
+            <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
           </ScreenHeader>
         }
       >
-        <ScreenBoard session={session} localDate={today} />
+        <TitledBoard session={session} localDate={today} />
       </ScreenBody>
       <ScreenFooter>
         {saving.hasFailed && (

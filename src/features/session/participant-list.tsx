@@ -41,7 +41,7 @@ export function ParticipantList({ navigation }: { navigation: SessionNavigation 
         header={
           <ScreenHeader onBack={navigation.goBack}>
             <HelpLink />
-            <IconButton label={t("common.close")} icon="close" onPress={navigation.leave} />
+            <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
           </ScreenHeader>
         }
       >

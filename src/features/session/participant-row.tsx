@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
-import { TextInput, View } from "react-native";
+import { View } from "react-native";
 
 import { announceMessage } from "@/components/accessibility";
 import { ConfirmDialog } from "@/components/confirm-dialog";
 import { FieldError } from "@/components/field-error";
 import { IconButton } from "@/components/icon-button";
 import { ParticipantAvatar } from "@/components/participant-avatar";
+import { PlainTextInput } from "@/components/plain-text-input";
 import { useAutosavedText } from "@/components/use-autosaved-text";
 import { useLayout } from "@/design-system/layout";
-import { colors } from "@/design-system/tokens";
 import {
   getDistinctName,
   moveParticipant,
@@ -60,17 +60,11 @@ export function ParticipantRow({ participant, participants, autoFocus }: Partici
       >
         <View className={`flex-row items-center gap-2 pl-1.5 ${isLargeText ? "" : "flex-1"}`}>
           <ParticipantAvatar participant={participant} isSmall={isCompact && !isLargeText} />
-          <TextInput
+          <PlainTextInput
             aria-label={t("participants.nameLabel", { number: index + 1 })}
             placeholder={t("participants.placeholder")}
-            placeholderTextColor={colors.textMuted}
-            selectionColor={colors.primary}
-            keyboardAppearance="dark"
             autoCapitalize="words"
-            autoCorrect={false}
             autoFocus={autoFocus}
-            maxFontSizeMultiplier={2}
-            className="min-h-12 min-w-0 flex-1 font-regular text-[16px] text-text"
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             {...nameInput}

@@ -17,7 +17,7 @@ import { ScreenTitle } from "@/components/screen-title";
 import { useLayout } from "@/design-system/layout";
 import { FADE_DURATION_MS } from "@/design-system/motion";
 import { type CompletedSession, getSelections } from "@/domain/session";
-import { isSkipCardId } from "@/domain/steps";
+import { isSkipCardId, STEP_BY_DECK } from "@/domain/steps";
 import { useTranslator } from "@/i18n/use-translator";
 
 import type { SessionNavigation } from "./use-session-navigation";
@@ -34,7 +34,7 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
   useAnnouncement(t("saved.label"));
   const isCollective = session.mode === "collective";
   const phrases = session.participants.flatMap((participant) =>
-    getSelections(session, 7, participant.id)
+    getSelections(session, STEP_BY_DECK.phrase, participant.id)
       .filter(({ cardId }) => !isSkipCardId(cardId))
       .map((selection) => ({ participant, selection })),
   );
@@ -42,7 +42,7 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
 
   function openHistory(): void {
     navigation.runUnlessDoubleTap(() =>
-      navigation.leave({ pathname: "/history", params: { savedId: session.id } }),
+      navigation.exitSession({ pathname: "/history", params: { savedId: session.id } }),
     );
   }
 
@@ -69,7 +69,7 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
       </ScreenBody>
       <ScreenFooter>
         <ButtonRow>
-          <Button label={t("common.goHome")} variant="outline" onPress={navigation.leave} />
+          <Button label={t("common.goHome")} variant="outline" onPress={navigation.exitSession} />
           <Button label={t("saved.openHistory")} onPress={openHistory} />
         </ButtonRow>
       </ScreenFooter>

@@ -1,14 +1,16 @@
 import { memo, type ReactElement } from "react";
 
-import type { CardAction } from "@/components/card/card-pressable";
+import type { AccessibilityAction } from "@/components/card/card-pressable";
 import { CardTile } from "@/components/card/card-tile";
 import type { Card } from "@/content/card";
 import { isCardSelected } from "@/domain/selections";
 import { useDraft } from "@/store/stores-provider";
 
+import { useIsCollective } from "./use-is-collective";
+
 interface SelectableCardTileProps {
   card: Card;
-  forwardAction: CardAction;
+  forwardAction: AccessibilityAction;
   onToggle: (card: Card) => void;
 }
 
@@ -19,7 +21,7 @@ export const SelectableCardTile = memo(function SelectableCardTile({
 }: SelectableCardTileProps): ReactElement {
   const isSelected = useDraft((draft) => isCardSelected(draft, card.id)) ?? false;
   const sessionId = useDraft((draft) => draft.id);
-  const isCollective = useDraft((draft) => draft.mode === "collective");
+  const isCollective = useIsCollective();
   return (
     <CardTile
       card={card}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Chip } from "@/components/chip";
+import { ChipRow } from "@/components/chip-row";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenTitle } from "@/components/screen-title";
 import { TextField } from "@/components/text-field";
@@ -11,12 +12,14 @@ import { isBlank } from "@/domain/text";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft, useStores } from "@/store/stores-provider";
 
+import { useIsCollective } from "./use-is-collective";
+
 const SUGGESTIONS = ["work", "family", "partner", "health", "hardToSay"] as const;
 
 export function SituationStep({ header }: { header?: ReactElement }): ReactElement {
   const { t } = useTranslator();
   const { draft } = useStores();
-  const isCollective = useDraft(({ mode }) => mode === "collective");
+  const isCollective = useIsCollective();
   const title = useAutosavedText({
     initialValue: useDraft((value) => value.title) ?? "",
     maxLength: MAX_TEXT_LENGTHS.title,
@@ -41,7 +44,7 @@ export function SituationStep({ header }: { header?: ReactElement }): ReactEleme
           {...title}
         />
         {isBlank(title.value) && (
-          <View className="mx-[-3px] flex-row flex-wrap">
+          <ChipRow>
             {SUGGESTIONS.map((suggestion) => {
               const label = t(`situation.${suggestion}`);
               return (
@@ -53,7 +56,7 @@ export function SituationStep({ header }: { header?: ReactElement }): ReactEleme
                 />
               );
             })}
-          </View>
+          </ChipRow>
         )}
       </View>
       <TextField

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Icon, type IconName } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
+import { useLayout } from "@/design-system/layout";
 import { colors } from "@/design-system/tokens";
 
 interface SlimButtonProps {
@@ -16,12 +17,14 @@ interface SlimButtonProps {
 
 /** An alternative to choosing from the grid. */
 export function SlimButton({ label, icon, role, isActive, onPress }: SlimButtonProps): ReactElement {
+  // On a tablet it shares a row with the search field, and Yoga would give a growing button the whole row.
+  const { isTablet } = useLayout();
   return (
     <Touchable
       label={label}
       role={role}
       aria-checked={role === "button" ? undefined : isActive}
-      style={{ flexGrow: 1, maxWidth: "100%" }}
+      style={{ flexGrow: isTablet ? 0 : 1, maxWidth: "100%" }}
       onPress={onPress}
     >
       <View

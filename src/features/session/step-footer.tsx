@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/button";
-import type { CardAction } from "@/components/card/card-pressable";
+import type { AccessibilityAction } from "@/components/card/card-pressable";
 import { Notice } from "@/components/notice";
 import { ScreenFooter } from "@/components/screen/screen-footer";
 import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { useLayout } from "@/design-system/layout";
 import type { Selection } from "@/domain/session";
-import type { Step } from "@/domain/steps";
-import { canGoForward, getCurrentParticipantIndex } from "@/domain/turns";
+import { type Step, STEP_BY_DECK } from "@/domain/steps";
+import { canGoForward } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
 
@@ -19,7 +19,7 @@ import type { StepNotice } from "./use-card-selection";
 interface StepFooterProps {
   step: Step;
   notice?: StepNotice;
-  forwardAction: CardAction;
+  forwardAction: AccessibilityAction;
   onRemove: (selection: Selection) => void;
 }
 
@@ -35,7 +35,7 @@ export function StepFooter({ step, notice, forwardAction, onRemove }: StepFooter
       <View className={isOneRow ? "flex-row items-center justify-between gap-6" : "gap-2"}>
         {hasSelectionBar && (
           <View className={isOneRow ? "max-w-[400px] flex-1 pt-1" : ""}>
-            <SelectionBar isPhraseStep={step === 7} onRemove={onRemove} />
+            <SelectionBar isPhraseStep={step === STEP_BY_DECK.phrase} onRemove={onRemove} />
           </View>
         )}
         <View className={isOneRow ? "min-w-[280px]" : ""}>
@@ -49,14 +49,4 @@ export function StepFooter({ step, notice, forwardAction, onRemove }: StepFooter
       </View>
     </ScreenFooter>
   );
-}
-
-export function useForwardLabel(): string {
-  const { t } = useTranslator();
-  const labelKey = useDraft((draft) => {
-    if (draft.currentStep === 1) return "next";
-    if (getCurrentParticipantIndex(draft) < draft.participants.length - 1) return "nextPerson";
-    return draft.currentStep === 7 ? "finish" : "nextStep";
-  });
-  return t(`session.${labelKey ?? "next"}`);
 }

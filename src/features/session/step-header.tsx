@@ -11,10 +11,10 @@ import { hues, STEP_HUES } from "@/design-system/tokens";
 import type { Step } from "@/domain/steps";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
-import { useDraft } from "@/store/stores-provider";
 
 import { StepProgress } from "./step-progress";
 import { TurnBar } from "./turn-bar";
+import { useIsCollective } from "./use-is-collective";
 import type { SessionNavigation } from "./use-session-navigation";
 
 interface StepHeaderProps {
@@ -26,7 +26,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
   const { t } = useTranslator();
   const { isLargeText, isCompact, isTablet, isShort } = useLayout();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const isCollective = useDraft(({ mode }) => mode === "collective");
+  const isCollective = useIsCollective();
   // A small phone has room for the turn bar or the indicator, not for both.
   const hasIndicatorRow = !isTablet && !(isShort && isCollective);
   const stepCounter = t("session.stepCounter", { step });
@@ -54,7 +54,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
         <View className={isTablet ? "flex-1 items-end" : isLargeText ? "shrink" : "max-w-[92px]"}>
           <HelpLink />
         </View>
-        <IconButton label={t("common.close")} icon="close" onPress={navigation.leave} />
+        <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
       </View>
       {isLargeText && stepLabel}
       {/* On a small phone the keyboard leaves no room for more than the first row. */}

@@ -1,9 +1,11 @@
 import { type ReactElement, useMemo } from "react";
+import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from "react-native-reanimated";
 
 import { ConfirmDialog } from "@/components/confirm-dialog";
-import { FadeIn } from "@/components/fade-in";
+
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { useLayout } from "@/design-system/layout";
+import { FADE_DURATION_MS } from "@/design-system/motion";
 import { STEP_HUES } from "@/design-system/tokens";
 import { getPositionKey } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
@@ -11,17 +13,21 @@ import { useDraft } from "@/store/stores-provider";
 
 import { CardStep } from "./card-step";
 import { SituationStep } from "./situation-step";
-import { StepFooter, useForwardLabel } from "./step-footer";
+import { StepFooter } from "./step-footer";
 import { StepHeader } from "./step-header";
 import { useCardSelection } from "./use-card-selection";
+import { useForwardLabel } from "./use-forward-label";
 import type { SessionNavigation } from "./use-session-navigation";
+
+const STEP_ENTERING = FadeIn.duration(FADE_DURATION_MS);
+const STEP_EXITING = FadeOut.duration(FADE_DURATION_MS);
 
 export function StepScreen({ navigation }: { navigation: SessionNavigation }): ReactElement {
   const { t } = useTranslator();
   const { hasScrollingHeader } = useLayout();
   const step = useDraft((draft) => draft.currentStep) ?? 1;
   const positionKey = useDraft(getPositionKey);
-  const { toggleCard, removeCard, notice, textLossQuestion } = useCardSelection(positionKey);
+  const { toggleCard, removeCard, notice, removalConfirmation } = useCardSelection(positionKey);
   const forwardLabel = useForwardLabel();
 
   // These two keep their identity, so that a notice appearing does not render the grid again.
@@ -36,26 +42,28 @@ export function StepScreen({ navigation }: { navigation: SessionNavigation }): R
     <ScreenFrame hue={STEP_HUES[step]}>
       {!hasScrollingHeader && header}
       {/* The key gives every turn a fresh search, filter and scroll position. */}
-      <FadeIn key={positionKey} style={{ flex: 1 }}>
-        {step === 1 ? (
-          <SituationStep header={scrollingHeader} />
-        ) : (
-          <CardStep
-            step={step}
-            header={scrollingHeader}
-            forwardAction={forwardAction}
-            onToggle={toggleCard}
-          />
-        )}
-      </FadeIn>
+      <LayoutAnimationConfig skipEntering skipExiting>
+        <Animated.View key={positionKey} entering={STEP_ENTERING} exiting={STEP_EXITING} style={{ flex: 1 }}>
+          {step === 1 ? (
+            <SituationStep header={scrollingHeader} />
+          ) : (
+            <CardStep
+              step={step}
+              header={scrollingHeader}
+              forwardAction={forwardAction}
+              onToggle={toggleCard}
+            />
+          )}
+        </Animated.View>
+      </LayoutAnimationConfig>
       <StepFooter step={step} notice={notice} forwardAction={forwardAction} onRemove={removeCard} />
-      {textLossQuestion && (
+      {removalConfirmation && (
         <ConfirmDialog
           title={t("session.loseTextTitle")}
           body={t("session.loseTextBody")}
-          actions={[{ label: t("common.remove"), variant: "danger", onPress: textLossQuestion.onConfirm }]}
+          actions={[{ label: t("common.remove"), variant: "danger", onPress: removalConfirmation.onConfirm }]}
           cancelLabel={t("common.keep")}
-          onCancel={textLossQuestion.onCancel}
+          onCancel={removalConfirmation.onCancel}
         />
       )}
     </ScreenFrame>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { useAnnouncement } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
 import { getParticipantColor, ParticipantAvatar } from "@/components/participant-avatar";
+import { applyOpacity } from "@/design-system/color";
 import { getDistinctName } from "@/domain/participants";
 import { getCurrentParticipantIndex } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
@@ -26,7 +27,7 @@ export function TurnBar(): ReactElement | null {
     <View
       accessible
       className="mt-1 flex-row items-center gap-2.5 rounded-panel border p-1 pr-4"
-      style={{ backgroundColor: `${color}1F`, borderColor: `${color}99` }}
+      style={{ backgroundColor: applyOpacity(color, 0.1), borderColor: applyOpacity(color, 0.6) }}
     >
       <ParticipantAvatar participant={participant} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">

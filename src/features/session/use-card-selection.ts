@@ -1,4 +1,5 @@
 import { useCallback, useState } from "react";
+import { Keyboard } from "react-native";
 
 import type { Card } from "@/content/card";
 import { triggerHaptic } from "@/design-system/haptics";
@@ -21,7 +22,7 @@ interface CardSelection {
   removeCard: (selection: Selection) => void;
   notice?: StepNotice;
   /** Set while a change that would remove typed text waits for an answer. */
-  textLossQuestion?: { onConfirm: () => void; onCancel: () => void };
+  removalConfirmation?: { onConfirm: () => void; onCancel: () => void };
 }
 
 export function useCardSelection(positionKey: string | undefined): CardSelection {
@@ -41,6 +42,8 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
 
   const toggleCard = useCallback(
     (card: Card) => {
+      // The search keyboard would cover the selection bar.
+      Keyboard.dismiss();
       const { value } = draft.getState();
       if (value === null) return;
       if (exceedsSelectionLimit(value, card.id)) return setNotice("limit");
@@ -71,7 +74,7 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
     toggleCard,
     removeCard,
     notice,
-    textLossQuestion: pendingChange && {
+    removalConfirmation: pendingChange && {
       onCancel: () => setPendingChange(undefined),
       onConfirm() {
         setPendingChange(undefined);

@@ -8,18 +8,18 @@ import type { CompletedSession } from "@/domain/session";
 import { canGoBack, getPositionKey, goBack, goForward } from "@/domain/turns";
 import { useDraft, useStores } from "@/store/stores-provider";
 
-/** The main button keeps its spot from screen to screen, so the second tap of a double tap would hit the next one. */
+/** The main button keeps its position from screen to screen, so the second tap of a double tap would hit the next one. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export interface SessionNavigation {
   goForward: () => void;
   goBack: () => void;
   /** Leaves the flow, by default to Home. A collective session first asks for the phone to be handed back. */
-  leave: (destination?: Href) => void;
+  exitSession: (destination?: Href) => void;
   /** Runs `action` unless the screen has only just changed. */
   runUnlessDoubleTap: (action: () => void) => void;
-  /** Set while the hand-back question is open. */
-  handBack?: { onConfirm: () => void; onCancel: () => void };
+  /** Set while the exit dialog is open. */
+  exitConfirmation?: { onConfirm: () => void; onCancel: () => void };
 }
 
 export function useSessionNavigation(savedSession: CompletedSession | undefined): SessionNavigation {
@@ -30,7 +30,7 @@ export function useSessionNavigation(savedSession: CompletedSession | undefined)
   const [pendingExit, setPendingExit] = useState<{ destination: Href }>();
 
   const navigation = useMemo<SessionNavigation>(() => {
-    function leave(destination: Href = "/"): void {
+    function exitSession(destination: Href = "/"): void {
       Keyboard.dismiss();
       if (isCollective) setPendingExit({ destination });
       else router.dismissTo(destination);
@@ -39,18 +39,18 @@ export function useSessionNavigation(savedSession: CompletedSession | undefined)
       const { value } = draft.getState();
       if (value !== null && canGoBack(value)) draft.update(goBack);
       else if (value !== null && isDraftEmpty(value)) void draft.discard();
-      else leave();
+      else exitSession();
     }
     function goToNextScreen(): void {
       triggerHaptic();
       draft.update(goForward);
     }
     return {
-      leave,
+      exitSession,
       runUnlessDoubleTap,
       goBack: () => runUnlessDoubleTap(goToPreviousScreen),
       goForward: () => runUnlessDoubleTap(goToNextScreen),
-      handBack: pendingExit && {
+      exitConfirmation: pendingExit && {
         onCancel: () => setPendingExit(undefined),
         onConfirm() {
           setPendingExit(undefined);

@@ -14,7 +14,10 @@ export function DataPanel(): ReactElement {
   const { t } = useTranslator();
   const stores = useStores();
   const [omissions, setOmissions] = useState<ExportOmissions>();
-  const exporting = useAsyncAction(async () => setOmissions(await shareExport(stores)));
+  const exporting = useAsyncAction(async () => {
+    setOmissions(undefined);
+    setOmissions(await shareExport(stores));
+  });
   return (
     <Panel className="gap-0.5 p-1">
       <SettingsRow

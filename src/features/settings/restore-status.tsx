@@ -52,7 +52,7 @@ export function RestoreStatus({ state }: { state: RestoreState }): ReactElement 
         </Panel>
       );
     }
-    case "interrupted":
+    case "writeFailed":
       return <Notice message={t("restore.writeFailed")} />;
     case "done":
       return (

@@ -9,7 +9,7 @@ import { addMinutes, getHour } from "@/domain/time-of-day";
 import { formatTime } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
-const MINUTES_PER_STEP = { Hour: 60, Minute: 5 } as const;
+const MINUTES_PER_STEP = { hour: 60, minute: 5 } as const;
 const MINUTES_PER_PERIOD = 12 * 60;
 const PERIOD_OPTIONS = [
   { value: "AM", label: "AM" },
@@ -39,13 +39,13 @@ export function TimeControl({ time, uses24HourClock, onChange }: TimeControlProp
     return (
       <View className="min-w-16 items-center gap-1">
         <IconButton
-          label={t(`reminders.later${unit}`)}
+          label={t(unit === "hour" ? "reminders.laterHour" : "reminders.laterMinute")}
           icon="chevron-up"
           onPress={() => shiftTime(minuteCount)}
         />
         <AppText variant="display">{text}</AppText>
         <IconButton
-          label={t(`reminders.earlier${unit}`)}
+          label={t(unit === "hour" ? "reminders.earlierHour" : "reminders.earlierMinute")}
           icon="chevron-down"
           onPress={() => shiftTime(-minuteCount)}
         />
@@ -56,19 +56,21 @@ export function TimeControl({ time, uses24HourClock, onChange }: TimeControlProp
   return (
     <View className="flex-row flex-wrap items-center justify-center gap-3 pb-3">
       <View className="flex-row items-center">
-        {renderStepper("Hour", hourText)}
+        {renderStepper("hour", hourText)}
         <AppText aria-hidden variant="display" tone="muted">
           :
         </AppText>
-        {renderStepper("Minute", minuteText)}
+        {renderStepper("minute", minuteText)}
       </View>
       {!uses24HourClock && (
-        <SegmentedControl
-          label={t("reminders.period")}
-          options={PERIOD_OPTIONS}
-          value={period}
-          onChange={(chosenPeriod) => shiftTime(chosenPeriod === period ? 0 : MINUTES_PER_PERIOD)}
-        />
+        <View className="w-36">
+          <SegmentedControl
+            label={t("reminders.period")}
+            options={PERIOD_OPTIONS}
+            value={period}
+            onChange={(chosenPeriod) => shiftTime(chosenPeriod === period ? 0 : MINUTES_PER_PERIOD)}
+          />
+        </View>
       )}
     </View>
   );

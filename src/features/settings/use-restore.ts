@@ -6,7 +6,7 @@ import { applyRestorePlan, planRestore, type RestorePlan } from "@/store/export-
 import { useStores } from "@/store/stores-provider";
 
 export type RestoreState =
-  | { stage: "idle" | "checking" | "done" | "interrupted" }
+  | { stage: "idle" | "checking" | "done" | "writeFailed" }
   | { stage: "rejected"; error: ExportFileError }
   | { stage: "preview"; plan: RestorePlan }
   | { stage: "restoring"; writtenCount: number; totalCount: number };
@@ -44,7 +44,7 @@ export function useRestore(): Restore {
       await applyRestorePlan(stores, plan, showProgress);
       setState({ stage: "done" });
     } catch {
-      setState({ stage: "interrupted" });
+      setState({ stage: "writeFailed" });
     }
   }
 

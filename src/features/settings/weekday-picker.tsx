@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Touchable } from "@/components/touchable";
 import { useFirstWeekday } from "@/components/use-first-weekday";
-import { useLayout } from "@/design-system/layout";
+import { getColumnWidth, useLayout } from "@/design-system/layout";
 import { formatWeekday } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
@@ -23,7 +23,12 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   const columnCount = isLargeText ? 3 : contentWidth < MIN_SINGLE_ROW_WIDTH ? 4 : 7;
   const orderedWeekdays = Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
   return (
-    <View role="group" aria-label={t("reminders.weekdays")} className="flex-row flex-wrap justify-center">
+    <View
+      role="group"
+      collapsable={false}
+      aria-label={t("reminders.weekdays")}
+      className="flex-row flex-wrap justify-center"
+    >
       {orderedWeekdays.map((weekday) => {
         const isChecked = weekdays.includes(weekday);
         const toggledWeekdays = isChecked
@@ -35,7 +40,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             role="checkbox"
             label={formatWeekday(weekday, "long", language)}
             aria-checked={isChecked}
-            style={{ width: `${99.9 / columnCount}%` }}
+            style={{ width: getColumnWidth(columnCount) }}
             onPress={() => onChange(toggledWeekdays)}
           >
             <View

@@ -40,27 +40,27 @@ export function ScaledBoardImage({ ref, session, localDate }: ScaledBoardImagePr
       className="self-center overflow-hidden rounded-panel border border-surfaceSelected"
     >
       <View style={{ width: width * previewScale, height: height * previewScale }}>
-        <Scaled scale={previewScale / captureScale} width={width * captureScale}>
+        <ScaledView scale={previewScale / captureScale} width={width * captureScale}>
           <View
             ref={ref}
             collapsable={false}
             className="overflow-hidden bg-background"
             style={{ height: height * captureScale }}
           >
-            <Scaled scale={captureScale} width={width}>
+            <ScaledView scale={captureScale} width={width}>
               <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
                 <BoardImage session={session} localDate={localDate} participantsPerRow={participantsPerRow} />
               </View>
-            </Scaled>
+            </ScaledView>
           </View>
-        </Scaled>
+        </ScaledView>
       </View>
     </View>
   );
 }
 
 /** Lays `children` out at `width`, whatever the parent's size, and draws them at `scale`. */
-function Scaled({
+function ScaledView({
   scale,
   width,
   children,

@@ -1,12 +1,12 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
-import { useLayout } from "@/design-system/layout";
-import { colors } from "@/design-system/tokens";
+import { CONTENT_WIDTHS, useLayout } from "@/design-system/layout";
+import { colors, SCREEN_PADDING } from "@/design-system/tokens";
 import { useTranslator } from "@/i18n/use-translator";
 
 const TABS = [
@@ -16,6 +16,12 @@ const TABS = [
   { routeName: "settings", labelKey: "tabs.settings", icon: "options" },
 ] as const;
 
+/** iOS has no trait for "tab": VoiceOver announces buttons inside a tab bar as tabs. */
+const ROLES =
+  Platform.OS === "ios"
+    ? ({ bar: "tabbar", tab: "button" } as const)
+    : ({ bar: "tablist", tab: "tab" } as const);
+
 const MIN_BOTTOM_MARGIN = 12;
 
 /** A pill that overlaps the content by half its height. With large text its labels take two rows. */
@@ -24,10 +30,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const { isLargeText, isCompact, isTablet } = useLayout();
   return (
     <View
-      role="tablist"
-      className="-mt-8 max-w-[1216px] flex-row flex-wrap self-center rounded-[32px] border border-surfaceSelected bg-surfaceRaised p-1"
+      accessibilityRole={ROLES.bar}
+      collapsable={false}
+      className="-mt-8  flex-row flex-wrap self-center rounded-[32px] border border-surfaceSelected bg-surfaceRaised p-1"
       style={{
         width: isCompact ? "96%" : isTablet ? "98%" : "94%",
+        maxWidth: CONTENT_WIDTHS.wide + SCREEN_PADDING,
         marginBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN),
       }}
     >
@@ -36,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         return (
           <Touchable
             key={routeName}
-            role="tab"
+            role={ROLES.tab}
             label={t(labelKey)}
             aria-selected={isSelected}
             style={isLargeText ? { width: "50%" } : { flexGrow: 1, minWidth: "20%" }}

@@ -3,12 +3,12 @@ import type { ReactElement } from "react";
 import { ConfirmDialog } from "@/components/confirm-dialog";
 import { useTranslator } from "@/i18n/use-translator";
 
-interface HandBackDialogProps {
+interface ExitDialogProps {
   onConfirm: () => void;
   onCancel: () => void;
 }
 
-export function HandBackDialog({ onConfirm, onCancel }: HandBackDialogProps): ReactElement {
+export function ExitDialog({ onConfirm, onCancel }: ExitDialogProps): ReactElement {
   const { t } = useTranslator();
   return (
     <ConfirmDialog

@@ -10,13 +10,13 @@ import { useTranslator } from "@/i18n/use-translator";
 
 import { Board } from "./board";
 
-interface ScreenBoardProps {
+interface TitledBoardProps {
   session: Session;
   localDate: string;
 }
 
 /** The board in the layout that fits the screen, under its heading. */
-export function ScreenBoard({ session, localDate }: ScreenBoardProps): ReactElement {
+export function TitledBoard({ session, localDate }: TitledBoardProps): ReactElement {
   const { t, language } = useTranslator();
   const { isWide, isTablet, isLargeText } = useLayout();
   const headingRef = useInitialFocus();
@@ -27,7 +27,9 @@ export function ScreenBoard({ session, localDate }: ScreenBoardProps): ReactElem
           {formatLocalDate(localDate, "long", language)}
         </AppText>
         <AppText ref={headingRef} role="heading" variant={isWide ? "display" : "heading"}>
-          {isWide ? session.title : t("board.title")}
+          {isWide
+            ? session.title
+            : t(session.mode === "collective" ? "board.collectiveTitle" : "board.title")}
         </AppText>
       </View>
       <Board
