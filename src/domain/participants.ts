@@ -28,14 +28,14 @@ export function moveParticipant(draft: Draft, fromIndex: number, toIndex: number
   if (toIndex < 0 || toIndex >= draft.participants.length) return draft;
   const participants = [...draft.participants];
   participants.splice(toIndex, 0, ...participants.splice(fromIndex, 1));
-  return { ...draft, participants };
+  return setParticipants(draft, participants);
 }
 
 export function removeParticipant(draft: Draft, participantId: string): Draft {
   if (draft.participants.length <= MIN_PARTICIPANT_COUNT) return draft;
+  const participants = draft.participants.filter(({ id }) => id !== participantId);
   return {
-    ...draft,
-    participants: draft.participants.filter(({ id }) => id !== participantId),
+    ...setParticipants(draft, participants),
     selections: draft.selections.filter((selection) => selection.participantId !== participantId),
   };
 }
@@ -59,4 +59,9 @@ export function getDistinctName(participant: Participant, participants: Particip
   if (namesakes.length < 2) return participant.name;
   const ordinal = namesakes.filter(({ colorIndex }) => colorIndex <= participant.colorIndex).length;
   return `${participant.name} (${ordinal})`;
+}
+
+/** The list is edited before any turn, when the current participant is the first one. */
+function setParticipants(draft: Draft, participants: Participant[]): Draft {
+  return { ...draft, participants, currentParticipantId: participants[0]?.id ?? draft.currentParticipantId };
 }

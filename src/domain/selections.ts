@@ -1,5 +1,5 @@
-import { type Draft, getSelections, MAX_SELECTION_COUNT, type Selection } from "./session";
-import { isSkipCardId } from "./steps";
+import { type Draft, getSelections, MAX_SELECTION_COUNT, type Selection, type Session } from "./session";
+import { CARD_STEPS, isSkipCardId, type Step } from "./steps";
 import { isBlank } from "./text";
 
 export type SelectionIdentity = Pick<Selection, "id" | "createdAt">;
@@ -28,6 +28,20 @@ export function exceedsSelectionLimit(draft: Draft, cardId: string): boolean {
   return (
     getCurrentSelections(draft).length >= MAX_SELECTION_COUNT &&
     getRemovedSelections(draft, cardId).length === 0
+  );
+}
+
+export function getSelectionLimit(step: Step): number {
+  return step === 7 ? 1 : MAX_SELECTION_COUNT;
+}
+
+/** Returns whether every turn of `session` is within its limit and repeats no card. Empty turns are allowed. */
+export function areSelectionsAllowed(session: Session): boolean {
+  return session.participants.every(({ id }) =>
+    CARD_STEPS.every((step) => {
+      const cardIds = getSelections(session, step, id).map(({ cardId }) => cardId);
+      return cardIds.length <= getSelectionLimit(step) && new Set(cardIds).size === cardIds.length;
+    }),
   );
 }
 

@@ -1,5 +1,6 @@
 import { isParticipantListValid, removeUnusedParticipants } from "./participants";
-import { type Draft, getSelections, MAX_SELECTION_COUNT } from "./session";
+import { getSelectionLimit } from "./selections";
+import { type Draft, getSelections } from "./session";
 import { CARD_STEPS } from "./steps";
 import { isBlank } from "./text";
 
@@ -74,10 +75,9 @@ function isPositionComplete(draft: Draft, { screen, currentStep, currentParticip
   if (screen === "participants") return isParticipantListValid(draft.participants);
   if (currentStep === 1) return !isBlank(draft.title);
   const selections = getSelections(draft, currentStep, currentParticipantId);
-  const maxCount = currentStep === 7 ? 1 : MAX_SELECTION_COUNT;
   return (
     selections.length >= 1 &&
-    selections.length <= maxCount &&
+    selections.length <= getSelectionLimit(currentStep) &&
     selections.every(({ cardId, customText }) => cardId !== undefined || !isBlank(customText))
   );
 }

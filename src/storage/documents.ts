@@ -3,6 +3,7 @@ import type * as z from "zod/mini";
 
 import type { KeyValueStorage } from "@/services/services";
 
+import { getRecoveryKeyPrefix } from "./keys";
 import { SCHEMA_VERSION } from "./schemas";
 import { forEachInTimeSlices } from "./time-slices";
 
@@ -47,7 +48,7 @@ export async function readDocuments<Value>(
 
 /** Keeps the invalid `text` of `key` under a key of its own, so that `key` can be written again. */
 export function writeRecoveryCopy(storage: KeyValueStorage, key: string, text: string): Promise<void> {
-  return storage.set(`recovery/${key}/${uuid.v4()}`, text);
+  return storage.set(getRecoveryKeyPrefix(key) + uuid.v4(), text);
 }
 
 function decodeDocument<Value>(text: string | null, schema: z.ZodMiniType<Value>): ReadResult<Value> {

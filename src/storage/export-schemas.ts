@@ -8,7 +8,11 @@ const timestampSchema = z.pipe(
   z.transform((timestamp) => new Date(timestamp).toISOString()),
 );
 
-export const exportHeaderSchema = z.object({ schemaVersion: z.int().check(z.gte(1)) });
+/** What every version of the format has. Other apps' files have a `schemaVersion` too. */
+export const exportHeaderSchema = z.object({
+  schemaVersion: z.int().check(z.gte(1)),
+  sessions: z.array(z.unknown()),
+});
 
 export const exportCollectionsSchema = z.object({
   sessions: z.array(z.unknown()),

@@ -31,6 +31,11 @@ export function getCompletionFromKey(sessionKey: string): Completion {
   };
 }
 
+/** Returns the prefix of the keys that keep invalid values of `key`. */
+export function getRecoveryKeyPrefix(key: string): string {
+  return `recovery/${key}/`;
+}
+
 export function getSessionIdFromKey(sessionKey: string): string {
   return sessionKey.slice(SESSION_ID_OFFSET);
 }

@@ -1,7 +1,8 @@
 import type * as z from "zod/mini";
 
 import { getLocalDate } from "@/domain/local-date";
-import type { CompletedSession, Draft, Session } from "@/domain/session";
+import { areSelectionsAllowed } from "@/domain/selections";
+import type { CompletedSession, Draft, Participant, Session } from "@/domain/session";
 import { isBlank } from "@/domain/text";
 import { clampPosition } from "@/domain/turns";
 import type { PickedFile } from "@/services/services";
@@ -52,7 +53,8 @@ export async function parseExportFile(file: PickedFile): Promise<ExportContent> 
       participantsBySessionId.get(record.id),
       selectionsBySessionId.get(record.id),
     );
-    if (!isSessionConsistent(session)) throw new ExportFileError("inconsistentSession", location);
+    if (!isSessionConsistent(session) || !areSelectionsAllowed(session))
+      throw new ExportFileError("inconsistentSession", location);
     if (record.status === "completed") content.sessions.push(toCompletedSession(session, record, location));
     else if (content.draft === null) content.draft = toDraft(session, record);
     else throw new ExportFileError("multipleDrafts", location);
@@ -64,10 +66,10 @@ function parseCollections(text: string): z.infer<typeof exportCollectionsSchema>
   // `trim` also removes a byte order mark.
   const json = parseJson(text.trim());
   const header = exportHeaderSchema.safeParse(json);
-  if (!header.success) throw new ExportFileError("notAnExport");
-  if (header.data.schemaVersion > SCHEMA_VERSION) throw new ExportFileError("newerVersion");
+  if (header.success && header.data.schemaVersion > SCHEMA_VERSION) throw new ExportFileError("newerVersion");
   const collections = exportCollectionsSchema.safeParse(json);
   if (!collections.success) throw new ExportFileError("notAnExport");
+  if (!header.success) throw new ExportFileError("invalidField", "schemaVersion");
   return collections.data;
 }
 
@@ -124,9 +126,7 @@ function toSession(
     mode,
     title,
     description: description ?? "",
-    participants: participants
-      .sort((first, second) => first.order - second.order)
-      .map((record, index) => ({ id: record.id, name: record.name, colorIndex: record.colorIndex ?? index })),
+    participants: toParticipants(participants),
     selections: selections.map((record) => ({
       id: record.id,
       participantId: record.participantId,
@@ -139,6 +139,19 @@ function toSession(
     createdAt,
     updatedAt,
   };
+}
+
+/** Colours follow the turn order unless the file gives every participant a distinct one. */
+function toParticipants(records: ParticipantRecord[]): Participant[] {
+  const colorIndexes = new Set(records.flatMap(({ colorIndex }) => colorIndex ?? []));
+  const hasDistinctColors = colorIndexes.size === records.length;
+  return records
+    .sort((first, second) => first.order - second.order)
+    .map(({ id, name, colorIndex }, index) => ({
+      id,
+      name,
+      colorIndex: hasDistinctColors ? (colorIndex ?? index) : index,
+    }));
 }
 
 function toCompletedSession(session: Session, record: SessionRecord, location: string): CompletedSession {

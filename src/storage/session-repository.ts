@@ -11,6 +11,7 @@ import {
 import {
   DOCUMENT_KEYS,
   getCompletionFromKey,
+  getRecoveryKeyPrefix,
   getSessionIdFromKey,
   getSessionKey,
   sortSessionKeys,
@@ -23,6 +24,8 @@ export class SessionRepository {
   private keysById = new Map<string, string>();
   private sessionsByKey = new Map<string, CompletedSession>();
   private unreadableByKey = new Map<string, UnreadableResult>();
+  /** A rejected write may have been applied, so a retry uses the same key. */
+  private attemptedKeysById = new Map<string, string>();
 
   constructor(
     private storage: KeyValueStorage,
@@ -75,7 +78,9 @@ export class SessionRepository {
     return this.writeQueue.run(async () => {
       const entries: [string, CompletedSession][] = [];
       for (const session of sessions) {
-        const key = this.findKey(session.id) ?? getSessionKey(session);
+        const key =
+          this.findKey(session.id) ?? this.attemptedKeysById.get(session.id) ?? getSessionKey(session);
+        this.attemptedKeysById.set(session.id, key);
         const unreadable = this.unreadableByKey.get(key);
         if (unreadable?.status === "invalid") await writeRecoveryCopy(this.storage, key, unreadable.text);
         entries.push([key, { ...session, ...getCompletionFromKey(key) }]);
@@ -83,6 +88,7 @@ export class SessionRepository {
       await this.storage.setMany(entries.map(([key, session]) => [key, encodeDocument(session)]));
       for (const [key, session] of entries) {
         this.keysById.set(session.id, key);
+        this.attemptedKeysById.delete(session.id);
         this.sessionsByKey.set(key, session);
         this.unreadableByKey.delete(key);
       }
@@ -98,7 +104,11 @@ export class SessionRepository {
       if (storedDraft.status === "valid" && storedDraft.value.id === sessionId) {
         await this.storage.remove(DOCUMENT_KEYS.draft);
       }
-      await this.storage.remove(key);
+      const recoveryKeyPrefix = getRecoveryKeyPrefix(key);
+      const recoveryKeys = (await this.storage.listKeys()).filter((storedKey) =>
+        storedKey.startsWith(recoveryKeyPrefix),
+      );
+      await this.storage.removeMany([...recoveryKeys, key]);
       this.keysById.delete(sessionId);
       this.sessionsByKey.delete(key);
     });
@@ -106,6 +116,7 @@ export class SessionRepository {
 
   clearCache(): void {
     this.keysById.clear();
+    this.attemptedKeysById.clear();
     this.sessionsByKey.clear();
     this.unreadableByKey.clear();
   }

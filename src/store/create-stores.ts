@@ -1,5 +1,5 @@
 import type { Services } from "@/services/services";
-import { createTaskQueue } from "@/storage/task-queue";
+import { createTaskQueue, type TaskQueue } from "@/storage/task-queue";
 
 import type { StorageContext } from "./document-store";
 import { createDraftStore, type DraftStore } from "./draft-store";
@@ -11,6 +11,8 @@ import { createRemindersStore, type RemindersStore } from "./reminders-store";
 export interface Stores {
   services: Services;
   storageContext: StorageContext;
+  /** Runs one restore or "Delete all data" at a time, so that no restore writes after a deletion. */
+  bulkChangeQueue: TaskQueue;
   preferences: PreferencesStore;
   draft: DraftStore;
   pins: PinsStore;
@@ -25,6 +27,7 @@ export function createStores(services: Services): Stores {
   return {
     services,
     storageContext,
+    bulkChangeQueue: createTaskQueue(),
     preferences,
     history,
     draft: createDraftStore(storageContext, history),

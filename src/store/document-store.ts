@@ -62,6 +62,12 @@ export function createDocumentStore<Value>(
     }
   }
 
+  async function retryRead(): Promise<void> {
+    // Once an invalid value has moved to its recovery key, reading would only bring back superseded changes.
+    if (isWritable && invalidText === undefined) store.setState({ readProblem: null });
+    else await readValue();
+  }
+
   /** Writes the latest value, so changes queued behind a slow write collapse into one. */
   async function writeValue(): Promise<void> {
     if (!isDirty) return;
@@ -94,7 +100,7 @@ export function createDocumentStore<Value>(
     setValue,
     load: () => writeQueue.run(readValue),
     async retry() {
-      if (store.getState().readProblem !== null) await writeQueue.run(readValue);
+      if (store.getState().readProblem !== null) await writeQueue.run(retryRead);
       await writeQueue.run(writeValue);
     },
     async discardUnreadableValue() {

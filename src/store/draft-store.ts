@@ -1,16 +1,10 @@
 import uuid from "react-native-uuid";
 import * as z from "zod/mini";
 
-import { createDraft } from "@/domain/draft";
+import { copyDraft, createDraft } from "@/domain/draft";
 import { getLocalDate } from "@/domain/local-date";
 import type { SelectionIdentity } from "@/domain/selections";
-import {
-  completeDraft,
-  type CompletedSession,
-  type Completion,
-  type Draft,
-  type SessionMode,
-} from "@/domain/session";
+import { completeDraft, type CompletedSession, type Draft, type SessionMode } from "@/domain/session";
 import { clampPosition } from "@/domain/turns";
 import { DOCUMENT_KEYS } from "@/storage/keys";
 import { draftSchema } from "@/storage/schemas";
@@ -25,7 +19,7 @@ export interface DraftStore extends DocumentStore<Draft | null> {
   discard(): Promise<void>;
   /** Writes the completed session and then removes the draft. Rejects, keeping the draft, if the write fails. */
   save(onWritten?: (session: CompletedSession) => void): Promise<void>;
-  /** Removes a draft that an interrupted `save` left behind. */
+  /** Removes a draft that an interrupted `save` left behind. One that was edited since stays, under new ids. */
   dropIfCompleted(): Promise<void>;
 }
 
@@ -43,18 +37,7 @@ export function createDraftStore(context: StorageContext, history: HistoryStore)
     schema: z.pipe(draftSchema, z.transform(clampPosition)),
     defaultValue: null,
   });
-  /** A retry reuses the first attempt's completion, and therefore its key, in case that write was applied. */
-  let firstSaveAttempt: { draftId: string; completion: Completion } | undefined;
   let isSaving = false;
-
-  function getCompletion(draftId: string): Completion {
-    if (firstSaveAttempt?.draftId !== draftId) {
-      const now = new Date();
-      const completion = { completedAt: now.toISOString(), completedLocalDate: getLocalDate(now) };
-      firstSaveAttempt = { draftId, completion };
-    }
-    return firstSaveAttempt.completion;
-  }
 
   return {
     ...store,
@@ -74,7 +57,11 @@ export function createDraftStore(context: StorageContext, history: HistoryStore)
     async save(onWritten) {
       const draft = store.getState().value;
       if (draft?.screen !== "board" || isSaving) return;
-      const session = completeDraft(draft, getCompletion(draft.id));
+      const now = new Date();
+      const session = completeDraft(draft, {
+        completedAt: now.toISOString(),
+        completedLocalDate: getLocalDate(now),
+      });
       isSaving = true;
       try {
         await history.addSessions([session]);
@@ -82,12 +69,15 @@ export function createDraftStore(context: StorageContext, history: HistoryStore)
         isSaving = false;
       }
       onWritten?.(session);
-      await store.setValue(null);
+      // The draft may have been discarded, and another started, during the write.
+      if (store.getState().value?.id === draft.id) await store.setValue(null);
     },
     async dropIfCompleted() {
       const draftId = store.getState().value?.id;
-      if (draftId === undefined || !(await history.isSessionReadable(draftId))) return;
-      if (store.getState().value?.id === draftId) await store.setValue(null);
+      const session = draftId === undefined ? undefined : await history.readSession(draftId);
+      const draft = store.getState().value;
+      if (draft === null || draft.id !== session?.id) return;
+      await store.setValue(draft.updatedAt > session.updatedAt ? copyDraft(draft, createId) : null);
     },
   };
 }

@@ -64,22 +64,30 @@ export function isRestorePlanEmpty({ sessions, draft, pins }: RestorePlan): bool
 }
 
 /** Writes `plan`. Rejects if a write fails; running the restore again adds the rest. */
-export async function applyRestorePlan(
+export function applyRestorePlan(
   stores: Stores,
   plan: RestorePlan,
   onProgress: (writtenCount: number) => void,
 ): Promise<void> {
-  const { draft, pins, history } = stores;
+  return stores.bulkChangeQueue.run(() => writeRestorePlan(stores, plan, onProgress));
+}
+
+async function writeRestorePlan(
+  { draft, pins, history }: Stores,
+  plan: RestorePlan,
+  onProgress: (writtenCount: number) => void,
+): Promise<void> {
   const localDraft = draft.getState().value;
   // The file can hold the local draft as completed on another phone. A draft with that id would be dropped.
   if (localDraft !== null && plan.sessions.some(({ id }) => id === localDraft.id)) {
     await draft.setValue(copyDraft(localDraft, createId));
   }
-  assertDocumentsSaved(stores);
+  assertSaved(draft, "draft");
   await history.addSessions(plan.sessions, onProgress);
-  if (plan.pins.length > 0) await pins.setValue(mergePins(pins.getState().value, plan.pins));
   if (plan.draft !== null && draft.getState().value === null) await draft.setValue(plan.draft);
-  assertDocumentsSaved(stores);
+  if (plan.pins.length > 0) await pins.setValue(mergePins(pins.getState().value, plan.pins));
+  assertSaved(draft, "draft");
+  assertSaved(pins, "pins");
 }
 
 async function readEverything(stores: Stores): Promise<void> {
@@ -88,8 +96,6 @@ async function readEverything(stores: Stores): Promise<void> {
   await retryDocuments(stores);
 }
 
-function assertDocumentsSaved({ draft, pins }: Stores): void {
-  if (draft.getState().hasUnsavedValue || pins.getState().hasUnsavedValue) {
-    throw new Error("The draft or the pins could not be written.");
-  }
+function assertSaved(store: Stores["draft" | "pins"], name: string): void {
+  if (store.getState().hasUnsavedValue) throw new Error(`The ${name} document could not be written.`);
 }

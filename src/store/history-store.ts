@@ -27,7 +27,8 @@ export interface HistoryStore extends StoreApi<HistoryState> {
   loadRemaining(): Promise<void>;
   /** Suspends `loadRemaining` until the returned function is called. */
   pauseLoading(): () => void;
-  isSessionReadable(sessionId: string): Promise<boolean>;
+  /** Resolves to `undefined` if the session is not stored or cannot be read. */
+  readSession(sessionId: string): Promise<CompletedSession | undefined>;
   /** Rejects if a write fails; the batches before it stay stored. */
   addSessions(sessions: CompletedSession[], onProgress?: (writtenCount: number) => void): Promise<void>;
   deleteSession(sessionId: string): Promise<void>;
@@ -97,11 +98,12 @@ export function createHistoryStore({ storage, writeQueue }: StorageContext): His
       });
       return resumeLoading;
     },
-    async isSessionReadable(sessionId) {
+    async readSession(sessionId) {
       const key = repository.findKey(sessionId);
-      if (key === undefined) return false;
+      if (key === undefined) return undefined;
       await repository.readSessions([key]);
-      return repository.getSession(key) !== undefined;
+      publishSessions();
+      return repository.getSession(key);
     },
     async addSessions(sessions, onProgress) {
       // Without the key list, a session could be stored under a second key.

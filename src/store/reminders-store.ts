@@ -18,7 +18,7 @@ export interface RemindersStore extends DocumentStore<ReminderSettings> {
   update(changes: Partial<Omit<ReminderSettings, "notificationIds">>): Promise<void>;
   /** Applies the stored settings again, in the current language and time zone, without prompting. */
   reschedule(): Promise<void>;
-  /** Cancels every notification after the scheduling under way. Rejects if that fails. */
+  /** Turns reminders off and cancels every notification after the scheduling under way. Rejects if that fails. */
   cancelNotifications(): Promise<void>;
 }
 
@@ -34,6 +34,8 @@ export function createRemindersStore(
   });
   const problem = createStore<ReminderProblem | null>(() => null);
   const notifierQueue = createTaskQueue();
+  /** Shared by the queued tasks, because one queued before the toggle can be the first to see it on. */
+  let shouldPrompt = false;
 
   function setSettings(changes: Partial<ReminderSettings>): void {
     void store.setValue({ ...store.getState().value, ...changes });
@@ -44,13 +46,14 @@ export function createRemindersStore(
     problem.setState(cause);
   }
 
-  async function scheduleNotifications(shouldPrompt: boolean): Promise<void> {
+  async function scheduleNotifications(): Promise<void> {
     const { t } = getTranslator(preferences.getLanguage());
     const notificationIds: string[] = [];
     try {
       await notifier.cancelAll();
       await notifier.setChannelName(t("reminders.title"));
       const permission = await (shouldPrompt ? notifier.requestPermission() : notifier.getPermission());
+      shouldPrompt = false;
       if (permission === "denied") return disableReminders("permissionDenied");
       const { weekdays, time } = store.getState().value;
       for (const weekday of weekdays) {
@@ -63,12 +66,13 @@ export function createRemindersStore(
     }
   }
 
-  async function applySettings(shouldPrompt: boolean): Promise<void> {
+  async function applySettings(): Promise<void> {
     const { enabled, notificationIds } = store.getState().value;
-    if (enabled) return scheduleNotifications(shouldPrompt);
+    if (enabled) return scheduleNotifications();
     try {
       await notifier.cancelAll();
       if (notificationIds.length > 0) setSettings({ notificationIds: [] });
+      if (problem.getState() === "cancelFailed") problem.setState(null);
     } catch {
       if (notificationIds.length > 0) problem.setState("cancelFailed");
     }
@@ -82,12 +86,16 @@ export function createRemindersStore(
       if (enabled && weekdays.length === 0) return problem.setState("noWeekday");
       problem.setState(null);
       setSettings(changes);
-      await notifierQueue.run(() => applySettings(changes.enabled === true));
+      if (changes.enabled === true) shouldPrompt = true;
+      await notifierQueue.run(applySettings);
     },
     async reschedule() {
       // After a failed read the settings are unknown, so the scheduled notifications stay as they are.
-      if (store.getState().readProblem !== "failed") await notifierQueue.run(() => applySettings(false));
+      if (store.getState().readProblem !== "failed") await notifierQueue.run(applySettings);
     },
-    cancelNotifications: () => notifierQueue.run(() => notifier.cancelAll()),
+    cancelNotifications() {
+      setSettings({ enabled: false });
+      return notifierQueue.run(() => notifier.cancelAll());
+    },
   };
 }

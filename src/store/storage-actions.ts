@@ -34,19 +34,44 @@ export async function discardUnreadableDocuments(stores: Stores): Promise<void> 
 }
 
 /** Deletes everything except the language. Rejects if any part fails; calling it again finishes the job. */
-export async function deleteAllData(stores: Stores): Promise<void> {
-  const { services, storageContext, preferences, history, reminders } = stores;
-  await reminders.cancelNotifications();
-  await services.fileSharer.purgeCache();
-  await storageContext.writeQueue.run(async () => {
-    const keptPreferences = { ...DEFAULT_PREFERENCES, language: preferences.getState().value.language };
+export function deleteAllData(stores: Stores): Promise<void> {
+  const { services, storageContext, reminders } = stores;
+  return stores.bulkChangeQueue.run(async () => {
+    // The user's text is deleted even if the notifications cannot be cancelled.
+    const [cancellation] = await Promise.allSettled([reminders.cancelNotifications()]);
+    await removeUserData(stores);
+    await services.fileSharer.purgeCache();
+    if (cancellation.status === "rejected") throw cancellation.reason;
+    // Last, because the disclaimer then replaces the screen that reports a failure.
+    await storageContext.writeQueue.run(() => resetPreferences(stores));
+  });
+}
+
+async function removeUserData(stores: Stores): Promise<void> {
+  try {
+    await stores.storageContext.writeQueue.run(() => clearStorageAndStores(stores));
+  } catch (error) {
+    // Any subset of the keys may be left, and the screens must show exactly that.
+    await loadStores(stores);
+    void stores.history.loadRemaining();
+    throw error;
+  }
+}
+
+async function clearStorageAndStores({ services, draft, pins, reminders, history }: Stores): Promise<void> {
+  try {
     const keys = await services.storage.listKeys();
     await services.storage.removeMany(keys.filter((key) => key !== DOCUMENT_KEYS.preferences));
-    // Resetting inside the task turns the autosaves queued behind it into no-ops.
-    for (const store of [stores.draft, stores.pins, reminders, history]) store.reset();
+  } finally {
+    // Resetting inside the write queue's task turns the autosaves queued behind it into no-ops.
+    for (const store of [draft, pins, reminders, history]) store.reset();
     reminders.problem.setState(null);
-    await services.storage.set(DOCUMENT_KEYS.preferences, encodeDocument(keptPreferences));
-    preferences.reset();
-    preferences.setState({ value: keptPreferences });
-  });
+  }
+}
+
+async function resetPreferences({ services, preferences }: Stores): Promise<void> {
+  const keptPreferences = { ...DEFAULT_PREFERENCES, language: preferences.getState().value.language };
+  await services.storage.set(DOCUMENT_KEYS.preferences, encodeDocument(keptPreferences));
+  preferences.reset();
+  preferences.setState({ value: keptPreferences });
 }
