@@ -12,11 +12,13 @@ export interface FakeStorage extends KeyValueStorage {
   entries: Map<string, string>;
   /** Every key that a read requested, in order. */
   readKeys: string[];
-  /** Every successful write, in order. */
+  /** Every applied write, in order. */
   writes: StorageWrite[];
   failReads(predicate?: KeyPredicate): void;
   /** A batch applies its keys up to the first one that matches `predicate`, then rejects. */
   failWrites(predicate?: KeyPredicate): void;
+  /** Like `failWrites`, but the matching key is applied before the call rejects. */
+  failAppliedWrites(predicate?: KeyPredicate): void;
   failListKeys(): void;
   clearFailures(): void;
   /** Keeps matching reads pending until the returned function is called. */
@@ -36,6 +38,7 @@ export function createFakeStorage(initialEntries: Iterable<[string, string]> = [
   const writeBarrier = createBarrier();
   let shouldFailRead = matchNoKeys;
   let shouldFailWrite = matchNoKeys;
+  let shouldFailAppliedWrite = matchNoKeys;
   let shouldFailListKeys = false;
 
   function getValue(key: string): string | null {
@@ -60,6 +63,8 @@ export function createFakeStorage(initialEntries: Iterable<[string, string]> = [
       if (write.type === "set") entries.set(write.key, write.value);
       else entries.delete(write.key);
       writes.push(write);
+      if (shouldFailAppliedWrite(write.key))
+        throw new Error(`Simulated failure after writing key "${write.key}".`);
     }
   }
 
@@ -87,12 +92,16 @@ export function createFakeStorage(initialEntries: Iterable<[string, string]> = [
     failWrites(predicate = matchAllKeys) {
       shouldFailWrite = predicate;
     },
+    failAppliedWrites(predicate = matchAllKeys) {
+      shouldFailAppliedWrite = predicate;
+    },
     failListKeys() {
       shouldFailListKeys = true;
     },
     clearFailures() {
       shouldFailRead = matchNoKeys;
       shouldFailWrite = matchNoKeys;
+      shouldFailAppliedWrite = matchNoKeys;
       shouldFailListKeys = false;
     },
     holdReads: readBarrier.holdKeys,

@@ -1,0 +1,177 @@
+import {
+  exceedsSelectionLimit,
+  getCurrentSelections,
+  removeSelection,
+  setCustomPhrase,
+  setNote,
+} from "@/domain/selections";
+import { type Draft, filterByParticipant, omitNotesAndDescription, type Session } from "@/domain/session";
+import { findSharedCards } from "@/domain/shared-cards";
+import type { CardStep } from "@/domain/steps";
+import { canGoForward, goForward } from "@/domain/turns";
+
+import {
+  buildDraft,
+  buildNewDraft,
+  createIdentity,
+  getParticipantId,
+  toggleCards,
+} from "../support/sessions";
+
+const FIVE_CARD_IDS = ["feeling-a", "feeling-b", "feeling-c", "feeling-d", "feeling-e"];
+const SKIP_CARD_ID = "feeling-cannot-say";
+
+function getCardIds(draft: Draft) {
+  return getCurrentSelections(draft).map(({ cardId }) => cardId);
+}
+
+function setFirstNote(draft: Draft, note: string): Draft {
+  return setNote(draft, getCurrentSelections(draft)[0]!.id, note);
+}
+
+describe("steps 2 to 6", () => {
+  test("selecting a card again unselects it", () => {
+    expect(getCardIds(toggleCards(buildDraft(2), "feeling-a", "feeling-b", "feeling-a"))).toEqual([
+      "feeling-b",
+    ]);
+  });
+
+  test("a sixth card is refused", () => {
+    const draft = toggleCards(buildDraft(2), ...FIVE_CARD_IDS);
+    expect(exceedsSelectionLimit(draft, "feeling-f")).toBe(true);
+    expect(toggleCards(draft, "feeling-f")).toBe(draft);
+  });
+
+  test("one of five cards can be unselected", () => {
+    expect(getCardIds(toggleCards(buildDraft(2), ...FIVE_CARD_IDS, "feeling-a"))).toHaveLength(4);
+  });
+
+  test("each participant selects independently", () => {
+    const secondTurn = goForward(toggleCards(buildDraft(2, ["Ana", "Luca"]), ...FIVE_CARD_IDS));
+    const draft = toggleCards(secondTurn, "feeling-a");
+    expect(getCardIds(draft)).toEqual(["feeling-a"]);
+    expect(draft.selections).toHaveLength(6);
+  });
+
+  test("the skip card replaces the other selections, even five", () => {
+    expect(getCardIds(toggleCards(buildDraft(2), ...FIVE_CARD_IDS, SKIP_CARD_ID))).toEqual([SKIP_CARD_ID]);
+  });
+
+  test("another card replaces the skip card", () => {
+    expect(getCardIds(toggleCards(buildDraft(2), SKIP_CARD_ID, "feeling-a"))).toEqual(["feeling-a"]);
+  });
+
+  test("the skip card completes the turn", () => {
+    expect(canGoForward(toggleCards(buildDraft(2), SKIP_CARD_ID))).toBe(true);
+  });
+
+  test("removeSelection removes only the given selection", () => {
+    const draft = toggleCards(buildDraft(2), "feeling-a", "feeling-b");
+    expect(getCardIds(removeSelection(draft, draft.selections[0]!.id))).toEqual(["feeling-b"]);
+  });
+
+  test("a note belongs to one selection", () => {
+    const draft = setFirstNote(toggleCards(buildDraft(2), "feeling-a", "feeling-b"), "Since Monday");
+    expect(draft.selections.map(({ note }) => note)).toEqual(["Since Monday", undefined]);
+  });
+
+  test("the situation takes no card", () => {
+    expect(toggleCards(buildDraft(1), "feeling-a").selections).toEqual([]);
+  });
+});
+
+describe("the closing phrase", () => {
+  const writePhrase = (draft: Draft, text: string) => setCustomPhrase(draft, text, createIdentity());
+
+  test("a second phrase replaces the first", () => {
+    expect(getCardIds(toggleCards(buildDraft(7), "phrase-a", "phrase-b"))).toEqual(["phrase-b"]);
+  });
+
+  test("custom text replaces the card and keeps its note", () => {
+    const draft = writePhrase(setFirstNote(toggleCards(buildDraft(7), "phrase-a"), "Note"), "Mine");
+    expect(getCurrentSelections(draft)).toMatchObject([
+      { cardId: undefined, customText: "Mine", note: "Note" },
+    ]);
+  });
+
+  test("a card replaces custom text", () => {
+    expect(getCardIds(toggleCards(writePhrase(buildDraft(7), "Mine"), "phrase-a"))).toEqual(["phrase-a"]);
+  });
+
+  test("custom text completes the turn", () => {
+    expect(canGoForward(writePhrase(buildDraft(7), "Mine"))).toBe(true);
+  });
+
+  test("custom text of spaces does not complete the turn", () => {
+    expect(canGoForward(writePhrase(buildDraft(7), "  "))).toBe(false);
+  });
+
+  test("emptying the text removes the phrase", () => {
+    expect(getCurrentSelections(writePhrase(writePhrase(buildDraft(7), "Mine"), ""))).toEqual([]);
+  });
+
+  test("emptying the text keeps its note", () => {
+    const draft = setFirstNote(writePhrase(buildDraft(7), "Mine"), "Note");
+    expect(getCurrentSelections(writePhrase(draft, ""))).toMatchObject([{ note: "Note" }]);
+  });
+});
+
+describe("shared cards", () => {
+  /** Each choice lists the indexes of the participants, of three, who selected the card. */
+  function buildChoices(
+    ...choices: [step: CardStep, cardId: string | undefined, indexes: number[]][]
+  ): Session {
+    const draft = buildNewDraft(["Ana", "Luca", "Sam"]);
+    const selections = choices.flatMap(([step, cardId, indexes]) =>
+      indexes.map((index) => ({
+        ...createIdentity(),
+        step,
+        cardId,
+        participantId: getParticipantId(draft, index),
+      })),
+    );
+    return { ...draft, selections };
+  }
+
+  test("needs come first, then the most shared, then the earlier step", () => {
+    const session = buildChoices(
+      [4, "emotion-a", [0, 1]],
+      [2, "feeling-a", [0, 1]],
+      [6, "resource-a", [0, 1, 2]],
+      [5, "need-a", [1, 2]],
+    );
+    const cardIds = findSharedCards(session).map(({ cardId }) => cardId);
+    expect(cardIds).toEqual(["need-a", "resource-a", "feeling-a", "emotion-a"]);
+  });
+
+  test("a card lists who chose it, in turn order", () => {
+    expect(findSharedCards(buildChoices([5, "need-a", [2, 0]]))).toMatchObject([
+      { participants: [{ name: "Ana" }, { name: "Sam" }] },
+    ]);
+  });
+
+  test.each([
+    ["one participant's card", buildChoices([2, "feeling-a", [0]])],
+    ["the skip card", buildChoices([2, SKIP_CARD_ID, [0, 1]])],
+    ["a custom phrase", buildChoices([7, undefined, [0, 1]])],
+  ])("%s is not shared", (_, session) => {
+    expect(findSharedCards(session)).toEqual([]);
+  });
+});
+
+describe("the session in a shared image", () => {
+  test("filterByParticipant keeps nothing of the others", () => {
+    const draft = buildDraft("board", ["Ana", "Luca"]);
+    const session = filterByParticipant(draft, getParticipantId(draft, 0));
+    expect(JSON.stringify(session)).not.toContain(`"${getParticipantId(draft, 1)}"`);
+    expect(session.selections).toHaveLength(6);
+  });
+
+  test("omitNotesAndDescription keeps neither", () => {
+    const draft = {
+      ...setFirstNote(toggleCards(buildDraft(2), "feeling-a"), "private"),
+      description: "private",
+    };
+    expect(JSON.stringify(omitNotesAndDescription(draft))).not.toContain("private");
+  });
+});

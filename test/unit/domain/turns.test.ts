@@ -1,0 +1,207 @@
+import { copyDraft, isDraftEmpty } from "@/domain/draft";
+import {
+  addParticipant,
+  getDistinctName,
+  moveParticipant,
+  removeParticipant,
+  renameParticipant,
+} from "@/domain/participants";
+import type { Draft } from "@/domain/session";
+import {
+  canGoBack,
+  canGoForward,
+  clampPosition,
+  getCurrentParticipantIndex,
+  goBack,
+  goForward,
+} from "@/domain/turns";
+
+import {
+  buildDraft,
+  buildNewDraft,
+  completeScreen,
+  createTestId,
+  getParticipantId,
+  toggleCards,
+} from "../support/sessions";
+
+const COUPLE = ["Ana", "Luca"];
+const TRIO = ["Ana", "Luca", "Sam"];
+
+function getTurn(draft: Draft) {
+  return { step: draft.currentStep, participantIndex: getCurrentParticipantIndex(draft) };
+}
+
+function getNames(draft: Draft) {
+  return draft.participants.map(({ name }) => name);
+}
+
+function returnToParticipants(draft: Draft): Draft {
+  return canGoBack(draft) ? returnToParticipants(goBack(draft)) : draft;
+}
+
+describe("a new draft", () => {
+  test("an individual one opens the situation with the participant Me", () => {
+    expect(buildNewDraft()).toMatchObject({ screen: "step", currentStep: 1, participants: [{ name: "Me" }] });
+  });
+
+  test("a collective one opens the participant list with two blank rows", () => {
+    expect(buildNewDraft([])).toMatchObject({
+      screen: "participants",
+      participants: [{ name: "" }, { name: "" }],
+    });
+  });
+
+  test.each([
+    ["nothing", buildNewDraft(), true],
+    ["only spaces", { ...buildNewDraft([" "]), title: " " }, true],
+    ["a name", buildNewDraft(["Ana"]), false],
+    ["a description", { ...buildNewDraft(), description: "Late" }, false],
+  ])("isDraftEmpty with %s", (_, draft, expectedResult) => {
+    expect(isDraftEmpty(draft)).toBe(expectedResult);
+  });
+
+  test("a copy shares no id with its original", () => {
+    const draft = buildDraft(4, COUPLE);
+    const copiedText = JSON.stringify(copyDraft(draft, createTestId));
+    const ids = [draft, ...draft.participants, ...draft.selections].map(({ id }) => id);
+    expect(ids.filter((id) => copiedText.includes(`"${id}"`))).toEqual([]);
+  });
+
+  test("a copy stays at the same turn", () => {
+    const copy = copyDraft(completeScreen(buildDraft(4, COUPLE)), createTestId);
+    expect(getTurn(clampPosition(copy))).toEqual({ step: 4, participantIndex: 1 });
+  });
+});
+
+describe("going forward", () => {
+  test.each([
+    ["one name", buildNewDraft(["Ana"])],
+    ["a name of spaces", buildNewDraft(["Ana", "  "])],
+    ["a title of spaces", { ...buildNewDraft(), title: "  " }],
+    ["a turn without a card", buildDraft(2)],
+    ["no closing phrase", buildDraft(7)],
+    ["the board", buildDraft("board")],
+  ])("is refused with %s", (_, draft) => {
+    expect(canGoForward(draft)).toBe(false);
+    expect(goForward(draft)).toBe(draft);
+  });
+
+  test("leads to the next participant", () => {
+    expect(getTurn(completeScreen(buildDraft(2, COUPLE)))).toEqual({ step: 2, participantIndex: 1 });
+  });
+
+  test("leads from the last participant to the first one of the next step", () => {
+    const lastTurn = completeScreen(buildDraft(2, COUPLE));
+    expect(getTurn(completeScreen(lastTurn))).toEqual({ step: 3, participantIndex: 0 });
+  });
+
+  test("leads from the closing phrase to the board", () => {
+    expect(completeScreen(buildDraft(7)).screen).toBe("board");
+  });
+
+  test("after Back visits the completed turns one by one", () => {
+    expect(goForward(goBack(goBack(buildDraft(5)))).currentStep).toBe(4);
+  });
+
+  test("drops the unused rows of the participant list", () => {
+    expect(getNames(goForward(buildNewDraft(["Ana", "", "Luca"])))).toEqual(COUPLE);
+  });
+
+  test("is refused while a participant with selections has no name", () => {
+    const draft = returnToParticipants(buildDraft(3, TRIO));
+    expect(canGoForward(renameParticipant(draft, getParticipantId(draft, 2), ""))).toBe(false);
+  });
+
+  test("resumes at the first turn of a participant who joined late", () => {
+    const draft = addParticipant(returnToParticipants(buildDraft(5, COUPLE)), "late");
+    expect(getTurn(goForward(renameParticipant(draft, "late", "Sam")))).toEqual({
+      step: 2,
+      participantIndex: 2,
+    });
+  });
+});
+
+describe("going back", () => {
+  test("leads to the previous participant", () => {
+    expect(getTurn(goBack(completeScreen(buildDraft(3, TRIO))))).toEqual({ step: 3, participantIndex: 0 });
+  });
+
+  test("leads from the first participant to the last one of the previous step", () => {
+    expect(getTurn(goBack(buildDraft(3, TRIO)))).toEqual({ step: 2, participantIndex: 2 });
+  });
+
+  test("leads from a collective situation to the participant list", () => {
+    expect(goBack(buildDraft(1, COUPLE)).screen).toBe("participants");
+  });
+
+  test("keeps the selections", () => {
+    const draft = toggleCards(buildDraft(3), "sensation-a");
+    expect(goBack(draft).selections).toEqual(draft.selections);
+  });
+
+  test("is refused on the first screen", () => {
+    expect(canGoBack(buildNewDraft())).toBe(false);
+  });
+});
+
+describe("clampPosition", () => {
+  test("moves back to the first incomplete turn", () => {
+    const draft = buildDraft("board");
+    const selections = draft.selections.filter(({ step }) => step !== 3);
+    expect(clampPosition({ ...draft, selections })).toMatchObject({ screen: "step", currentStep: 3 });
+  });
+
+  test("keeps a position before the first incomplete turn", () => {
+    const draft = goBack(buildDraft(5, COUPLE));
+    expect(clampPosition(draft)).toEqual(draft);
+  });
+
+  test("replaces an unknown current participant", () => {
+    const draft = { ...buildDraft(4, COUPLE), currentParticipantId: "unknown" };
+    expect(getTurn(clampPosition(draft))).toEqual({ step: 4, participantIndex: 0 });
+  });
+});
+
+describe("participants", () => {
+  test("a ninth is refused", () => {
+    expect(addParticipant(buildNewDraft([..."ABCDEFGH"]), "ninth").participants).toHaveLength(8);
+  });
+
+  test("two must remain", () => {
+    const draft = buildNewDraft(COUPLE);
+    expect(removeParticipant(draft, getParticipantId(draft, 0))).toBe(draft);
+  });
+
+  test("removing one removes only that participant's selections", () => {
+    const draft = returnToParticipants(buildDraft(3, TRIO));
+    const { selections } = removeParticipant(draft, getParticipantId(draft, 0));
+    expect(selections).toEqual(draft.selections.slice(1));
+  });
+
+  test("removing the first leaves no reference to it", () => {
+    const draft = buildNewDraft(TRIO);
+    const changedDraft = removeParticipant(draft, getParticipantId(draft, 0));
+    expect(changedDraft.currentParticipantId).toBe(getParticipantId(draft, 1));
+  });
+
+  test("a new one takes the first free colour", () => {
+    const draft = buildNewDraft(TRIO);
+    const { participants } = addParticipant(removeParticipant(draft, getParticipantId(draft, 1)), "new");
+    expect(participants.map(({ colorIndex }) => colorIndex)).toEqual([0, 2, 1]);
+  });
+
+  test("moving one changes the turn order", () => {
+    expect(getNames(moveParticipant(buildNewDraft(TRIO), 2, 1))).toEqual(["Ana", "Sam", "Luca"]);
+  });
+
+  test.each([-1, 3])("moving one to index %d is refused", (toIndex) => {
+    expect(getNames(moveParticipant(buildNewDraft(TRIO), 1, toIndex))).toEqual(TRIO);
+  });
+
+  test("equal names keep their numbers after a move", () => {
+    const { participants } = moveParticipant(buildNewDraft(["Ana", "Luca", "ana"]), 2, 0);
+    const names = participants.map((participant) => getDistinctName(participant, participants));
+    expect(names).toEqual(["ana (2)", "Ana (1)", "Luca"]);
+  });
+});
