@@ -6,7 +6,7 @@ import type { Stores } from "./create-stores";
 
 type AnyDocumentStore = Stores["preferences" | "draft" | "pins" | "reminders"];
 
-export function getDocumentStores({ preferences, draft, pins, reminders }: Stores): AnyDocumentStore[] {
+function getDocumentStores({ preferences, draft, pins, reminders }: Stores): AnyDocumentStore[] {
   return [preferences, draft, pins, reminders];
 }
 
