@@ -190,6 +190,7 @@ export const en = {
     sharedByEveryone: "Everyone",
     sharedBadge: "Also chosen by someone else",
     showAllShared: "Show all %{count}",
+    moreShared: "and %{count} more",
     showFewerShared: "Show fewer",
     sharedNeedQuestion: "What would one small step toward this look like?",
     sharedCardQuestion: "What is this like for each of you?",

@@ -195,6 +195,7 @@ export const es: Strings = {
     sharedByEveryone: "Todo el grupo",
     sharedBadge: "También la eligió otra persona",
     showAllShared: "Ver todas (%{count})",
+    moreShared: "y %{count} más",
     showFewerShared: "Ver menos",
     sharedNeedQuestion: "¿Cuál sería un pequeño paso en esa dirección?",
     sharedCardQuestion: "¿Cómo vive esto cada persona?",

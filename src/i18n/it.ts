@@ -195,6 +195,7 @@ export const it: Strings = {
     sharedByEveryone: "Tutto il gruppo",
     sharedBadge: "Scelta anche da un’altra persona",
     showAllShared: "Mostra tutte (%{count})",
+    moreShared: "e ancora %{count}",
     showFewerShared: "Mostra meno",
     sharedNeedQuestion: "Quale potrebbe essere un piccolo passo in questa direzione?",
     sharedCardQuestion: "Come lo vive ogni persona?",

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useCallback } from "react";
 
 import { EmptyState } from "@/components/empty-state";
 import { NoMatchState } from "@/components/no-match-state";
@@ -21,13 +21,15 @@ export function CardGrid({ cards, header, query, renderCard, onClearQuery }: Car
   const { t } = useTranslator();
   const { cardColumnCount, phraseColumnCount } = useLayout();
   const hasOnlyPhrases = cards.length > 0 && cards.every(isPhrase);
+  const phraseSpan = hasOnlyPhrases ? 1 : Math.min(2, cardColumnCount);
+  const getSpan = useCallback((card: Card) => (isPhrase(card) ? phraseSpan : 1), [phraseSpan]);
   return (
     <ScreenList
       items={cards}
       columnCount={hasOnlyPhrases ? phraseColumnCount : cardColumnCount}
       getKey={getCardId}
       getType={getTileType}
-      getSpan={(card) => (isPhrase(card) && !hasOnlyPhrases ? Math.min(2, cardColumnCount) : 1)}
+      getSpan={getSpan}
       renderItem={renderCard}
       header={header}
       emptyState={

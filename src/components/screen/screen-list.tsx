@@ -1,10 +1,11 @@
 import { FlashList, type ListRenderItem } from "@shopify/flash-list";
-import { type ReactElement, useCallback } from "react";
+import { type ReactElement, useCallback, useMemo } from "react";
 import { View } from "react-native";
 
-import { CONTENT_WIDTHS } from "@/design-system/layout";
+import { CONTENT_WIDTHS, getColumnWidth } from "@/design-system/layout";
 import { GRID_GAP, SCREEN_PADDING } from "@/design-system/tokens";
 
+import { packRows, type Row } from "./pack-rows";
 import { CONTENT_BOTTOM_PADDING } from "./screen-body";
 
 /** Each cell carries half the gap on every side, so the list's own padding is that much smaller. */
@@ -15,10 +16,10 @@ interface ScreenListProps<Item> {
   items: Item[];
   columnCount: number;
   getKey: (item: Item) => string;
-  /** Cells are recycled among items of the same type. */
+  /** Rows are recycled among those whose first item has the same type. */
   getType: (item: Item) => string;
+  /** Keep `getSpan` and `renderItem` referentially stable, or every visible row renders again. */
   getSpan: (item: Item) => number;
-  /** Keep it referentially stable, or every visible cell renders again. */
   renderItem: (item: Item) => ReactElement;
   /** Spans the screen's width and scrolls with the items. */
   header: ReactElement;
@@ -40,9 +41,22 @@ export function ScreenList<Item>({
   emptyState,
   onEndReached,
 }: ScreenListProps<Item>): ReactElement {
-  const renderCell = useCallback<ListRenderItem<Item>>(
-    ({ item }) => <View style={{ flexGrow: 1, padding: CELL_PADDING }}>{renderItem(item)}</View>,
-    [renderItem],
+  // FlashList's own grid keeps stale row heights when its data changes, which makes rows overlap.
+  const rows = useMemo(() => packRows(items, columnCount, getSpan), [items, columnCount, getSpan]);
+  const renderRow = useCallback<ListRenderItem<Row<Item>>>(
+    ({ item: row }) => (
+      <View className="flex-row">
+        {row.map((item, columnIndex) => (
+          <View
+            key={columnIndex}
+            style={{ width: getColumnWidth(columnCount / getSpan(item)), padding: CELL_PADDING }}
+          >
+            {renderItem(item)}
+          </View>
+        ))}
+      </View>
+    ),
+    [renderItem, columnCount, getSpan],
   );
   return (
     <View
@@ -50,14 +64,10 @@ export function ScreenList<Item>({
       style={{ maxWidth: CONTENT_WIDTHS.wide + 2 * SCREEN_PADDING }}
     >
       <FlashList
-        data={items}
-        numColumns={columnCount}
-        keyExtractor={getKey}
-        getItemType={getType}
-        overrideItemLayout={(layout, item) => {
-          layout.span = getSpan(item);
-        }}
-        renderItem={renderCell}
+        data={rows}
+        keyExtractor={([firstItem]) => getKey(firstItem)}
+        getItemType={([firstItem]) => getType(firstItem)}
+        renderItem={renderRow}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={{ marginHorizontal: -LIST_PADDING }}
         ListFooterComponent={footer}

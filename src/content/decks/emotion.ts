@@ -3,7 +3,6 @@ import { CactusIcon } from "phosphor-react-native/src/icons/Cactus";
 import { ClockCounterClockwiseIcon } from "phosphor-react-native/src/icons/ClockCounterClockwise";
 import { CloudLightningIcon } from "phosphor-react-native/src/icons/CloudLightning";
 import { CloudRainIcon } from "phosphor-react-native/src/icons/CloudRain";
-import { ExclamationMarkIcon } from "phosphor-react-native/src/icons/ExclamationMark";
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { EyeClosedIcon } from "phosphor-react-native/src/icons/EyeClosed";
 import { FireIcon } from "phosphor-react-native/src/icons/Fire";
@@ -20,6 +19,7 @@ import { MedalIcon } from "phosphor-react-native/src/icons/Medal";
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { ShootingStarIcon } from "phosphor-react-native/src/icons/ShootingStar";
+import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
 import { StarHalfIcon } from "phosphor-react-native/src/icons/StarHalf";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
 
@@ -356,7 +356,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-surprise",
-        glyph: ExclamationMarkIcon,
+        glyph: SparkleIcon,
         label: { en: "Surprise", es: "Sorpresa", it: "Sorpresa" },
         description: {
           en: "I didn’t see this coming, and I need a moment.",

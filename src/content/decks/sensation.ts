@@ -19,9 +19,9 @@ import { HandFistIcon } from "phosphor-react-native/src/icons/HandFist";
 import { HandWavingIcon } from "phosphor-react-native/src/icons/HandWaving";
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
 import { HeartbeatIcon } from "phosphor-react-native/src/icons/Heartbeat";
-import { HourglassSimpleHighIcon } from "phosphor-react-native/src/icons/HourglassSimpleHigh";
-import { NutIcon } from "phosphor-react-native/src/icons/Nut";
+import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
+import { RecordIcon } from "phosphor-react-native/src/icons/Record";
 import { SnowflakeIcon } from "phosphor-react-native/src/icons/Snowflake";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
 import { SpeakerSlashIcon } from "phosphor-react-native/src/icons/SpeakerSlash";
@@ -153,7 +153,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-throat-lump",
-        glyph: HourglassSimpleHighIcon,
+        glyph: RecordIcon,
         label: { en: "Lump in my throat", es: "Nudo en la garganta", it: "Nodo in gola" },
         description: {
           en: "I swallow, but something stays there.",
@@ -168,7 +168,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-stiff-neck",
-        glyph: NutIcon,
+        glyph: LightningIcon,
         label: { en: "Stiff neck", es: "Cuello rígido", it: "Collo rigido" },
         description: {
           en: "I feel a pull when I turn my head.",

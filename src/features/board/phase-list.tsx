@@ -65,6 +65,8 @@ function ParticipantGroups({
   const { session } = useBoard();
   const { participants } = session;
   const columnCount = Math.min(participantsPerRow, participants.length);
+  // Between two columns, a figure on the right would seem to belong to the next participant.
+  const rowDirection = columnCount > 1 ? "flex-row-reverse" : "flex-row";
   return (
     <View className="-mx-2 flex-row flex-wrap gap-y-3">
       {participants.map((participant) => {
@@ -83,7 +85,7 @@ function ParticipantGroups({
                 />
               ))
             ) : (
-              <View className={isNarrow ? "gap-2" : "flex-row items-start gap-2"}>
+              <View className={isNarrow ? "gap-2" : `items-start gap-2 ${rowDirection}`}>
                 <View className={`flex-row flex-wrap gap-1.5 ${isNarrow ? "" : "flex-1"}`}>
                   {selections.map((selection) => (
                     <SelectionChip key={selection.id} selection={selection} />

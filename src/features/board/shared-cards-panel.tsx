@@ -15,6 +15,8 @@ import { useTranslator } from "@/i18n/use-translator";
 import { useBoard } from "./board-context";
 
 const COLLAPSED_CARD_COUNT = 4;
+/** The image cannot expand; its phases mark the remaining shared cards. */
+const STATIC_CARD_COUNT = 8;
 
 interface SharedCardsPanelProps {
   sharedCards: SharedCard[];
@@ -27,7 +29,10 @@ export function SharedCardsPanel({ sharedCards, isWide }: SharedCardsPanelProps)
   const { session, isStatic } = useBoard();
   const [isExpanded, setIsExpanded] = useState(false);
   const [firstCard] = sharedCards;
-  const visibleCards = isExpanded || isStatic ? sharedCards : sharedCards.slice(0, COLLAPSED_CARD_COUNT);
+  const visibleCards = isExpanded
+    ? sharedCards
+    : sharedCards.slice(0, isStatic ? STATIC_CARD_COUNT : COLLAPSED_CARD_COUNT);
+  const hiddenCardCount = sharedCards.length - visibleCards.length;
   const isPair = session.participants.length === 2;
   const question =
     firstCard?.step === STEP_BY_DECK.need ? "board.sharedNeedQuestion" : "board.sharedCardQuestion";
@@ -51,6 +56,11 @@ export function SharedCardsPanel({ sharedCards, isWide }: SharedCardsPanelProps)
           {visibleCards.map((sharedCard) => (
             <SharedCardChip key={sharedCard.cardId} sharedCard={sharedCard} hasNames={!isPair} />
           ))}
+          {isStatic && hiddenCardCount > 0 && (
+            <AppText variant="small" tone="secondary" className="px-2">
+              {t("board.moreShared", { count: hiddenCardCount })}
+            </AppText>
+          )}
           {!isStatic && sharedCards.length > COLLAPSED_CARD_COUNT && (
             <TextButton
               label={

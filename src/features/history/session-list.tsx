@@ -35,6 +35,10 @@ export function SessionList({ sessions, header, footer }: SessionListProps): Rea
       ]),
     [sessions, listedCount],
   );
+  const getSpan = useCallback(
+    (item: ListItem) => (typeof item === "string" ? columnCount : 1),
+    [columnCount],
+  );
   const renderItem = useCallback(
     (item: ListItem) =>
       typeof item === "string" ? (
@@ -50,7 +54,7 @@ export function SessionList({ sessions, header, footer }: SessionListProps): Rea
       columnCount={columnCount}
       getKey={getItemKey}
       getType={getItemType}
-      getSpan={(item) => (typeof item === "string" ? columnCount : 1)}
+      getSpan={getSpan}
       renderItem={renderItem}
       header={header}
       footer={footer}
