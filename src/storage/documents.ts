@@ -1,5 +1,5 @@
 import uuid from "react-native-uuid";
-import type * as z from "zod/mini";
+import * as v from "valibot";
 
 import type { KeyValueStorage } from "@/services/services";
 
@@ -19,7 +19,7 @@ export function encodeDocument(value: unknown): string {
 export async function readDocument<Value>(
   storage: KeyValueStorage,
   key: string,
-  schema: z.ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Promise<ReadResult<Value>> {
   try {
     return decodeDocument(await storage.get(key), schema);
@@ -31,7 +31,7 @@ export async function readDocument<Value>(
 export async function readDocuments<Value>(
   storage: KeyValueStorage,
   keys: string[],
-  schema: z.ZodMiniType<Value>,
+  schema: v.GenericSchema<unknown, Value>,
 ): Promise<Map<string, ReadResult<Value>>> {
   const results = new Map<string, ReadResult<Value>>();
   const texts = await storage.getMany(keys).catch(() => null);
@@ -51,12 +51,15 @@ export function writeRecoveryCopy(storage: KeyValueStorage, key: string, text: s
   return storage.set(getRecoveryKeyPrefix(key) + uuid.v4(), text);
 }
 
-function decodeDocument<Value>(text: string | null, schema: z.ZodMiniType<Value>): ReadResult<Value> {
+function decodeDocument<Value>(
+  text: string | null,
+  schema: v.GenericSchema<unknown, Value>,
+): ReadResult<Value> {
   if (text === null) return { status: "missing" };
   try {
     const { schemaVersion, value } = JSON.parse(text);
     return schemaVersion === SCHEMA_VERSION
-      ? { status: "valid", value: schema.parse(value) }
+      ? { status: "valid", value: v.parse(schema, value) }
       : { status: "invalid", text };
   } catch {
     return { status: "invalid", text };

@@ -1,67 +1,68 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
-import { fieldSchemas } from "./schemas";
+import { fieldSchemas, integerSchema, offsetTimestampSchema } from "./schemas";
 
 /** Accepts any UTC offset and converts to UTC. */
-const timestampSchema = z.pipe(
-  z.iso.datetime({ offset: true }),
-  z.transform((timestamp) => new Date(timestamp).toISOString()),
+const timestampSchema = v.pipe(
+  offsetTimestampSchema,
+  v.check((timestamp) => !Number.isNaN(Date.parse(timestamp))),
+  v.transform((timestamp) => new Date(timestamp).toISOString()),
 );
 
 /** What every version of the format has. Other apps' files have a `schemaVersion` too. */
-export const exportHeaderSchema = z.object({
-  schemaVersion: z.int().check(z.gte(1)),
-  sessions: z.array(z.unknown()),
+export const exportHeaderSchema = v.object({
+  schemaVersion: v.pipe(integerSchema, v.minValue(1)),
+  sessions: v.array(v.unknown()),
 });
 
-export const exportCollectionsSchema = z.object({
-  sessions: z.array(z.unknown()),
-  participants: z.array(z.unknown()),
-  selections: z.array(z.unknown()),
-  pins: z.array(z.unknown()),
+export const exportCollectionsSchema = v.object({
+  sessions: v.array(v.unknown()),
+  participants: v.array(v.unknown()),
+  selections: v.array(v.unknown()),
+  pins: v.array(v.unknown()),
 });
 
-export const sessionRecordSchema = z.object({
+export const sessionRecordSchema = v.object({
   id: fieldSchemas.id,
   mode: fieldSchemas.mode,
   title: fieldSchemas.title,
-  description: z.nullish(fieldSchemas.description),
-  status: z.enum(["draft", "completed"]),
+  description: v.nullish(fieldSchemas.description),
+  status: v.picklist(["draft", "completed"]),
   currentStep: fieldSchemas.step,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
-  completedAt: z.nullish(timestampSchema),
-  completedLocalDate: z.nullish(fieldSchemas.localDate),
-  screen: z.nullish(fieldSchemas.screen),
-  currentParticipantId: z.nullish(fieldSchemas.id),
-  hasSeenUrgentCareNotice: z.nullish(z.boolean()),
+  completedAt: v.nullish(timestampSchema),
+  completedLocalDate: v.nullish(fieldSchemas.localDate),
+  screen: v.nullish(fieldSchemas.screen),
+  currentParticipantId: v.nullish(fieldSchemas.id),
+  hasSeenUrgentCareNotice: v.nullish(v.boolean()),
 });
 
-export const participantRecordSchema = z.object({
+export const participantRecordSchema = v.object({
   id: fieldSchemas.id,
   sessionId: fieldSchemas.id,
   name: fieldSchemas.name,
-  order: z.int(),
-  colorIndex: z.nullish(fieldSchemas.colorIndex),
+  order: integerSchema,
+  colorIndex: v.nullish(fieldSchemas.colorIndex),
 });
 
-export const selectionRecordSchema = z.object({
+export const selectionRecordSchema = v.object({
   id: fieldSchemas.id,
   sessionId: fieldSchemas.id,
   participantId: fieldSchemas.id,
   step: fieldSchemas.cardStep,
-  cardId: z.nullish(fieldSchemas.id),
-  customText: z.nullish(fieldSchemas.customText),
-  note: z.nullish(fieldSchemas.note),
+  cardId: v.nullish(fieldSchemas.id),
+  customText: v.nullish(fieldSchemas.customText),
+  note: v.nullish(fieldSchemas.note),
   createdAt: timestampSchema,
 });
 
-export const pinRecordSchema = z.object({
+export const pinRecordSchema = v.object({
   cardId: fieldSchemas.id,
   pinnedAt: timestampSchema,
-  sessionId: z.nullish(fieldSchemas.id),
+  sessionId: v.nullish(fieldSchemas.id),
 });
 
-export type SessionRecord = z.infer<typeof sessionRecordSchema>;
-export type ParticipantRecord = z.infer<typeof participantRecordSchema>;
-export type SelectionRecord = z.infer<typeof selectionRecordSchema>;
+export type SessionRecord = v.InferOutput<typeof sessionRecordSchema>;
+export type ParticipantRecord = v.InferOutput<typeof participantRecordSchema>;
+export type SelectionRecord = v.InferOutput<typeof selectionRecordSchema>;

@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import * as v from "valibot";
 
 import { getLocalDate } from "@/domain/local-date";
 import { areSelectionsAllowed } from "@/domain/selections";
@@ -62,15 +62,16 @@ export async function parseExportFile(file: PickedFile): Promise<ExportContent> 
   return content;
 }
 
-function parseCollections(text: string): z.infer<typeof exportCollectionsSchema> {
+function parseCollections(text: string): v.InferOutput<typeof exportCollectionsSchema> {
   // `trim` also removes a byte order mark.
   const json = parseJson(text.trim());
-  const header = exportHeaderSchema.safeParse(json);
-  if (header.success && header.data.schemaVersion > SCHEMA_VERSION) throw new ExportFileError("newerVersion");
-  const collections = exportCollectionsSchema.safeParse(json);
+  const header = v.safeParse(exportHeaderSchema, json);
+  if (header.success && header.output.schemaVersion > SCHEMA_VERSION)
+    throw new ExportFileError("newerVersion");
+  const collections = v.safeParse(exportCollectionsSchema, json);
   if (!collections.success) throw new ExportFileError("notAnExport");
   if (!header.success) throw new ExportFileError("invalidField", "schemaVersion");
-  return collections.data;
+  return collections.output;
 }
 
 function parseJson(text: string): unknown {
@@ -85,19 +86,19 @@ function parseJson(text: string): unknown {
 async function parseRecords<Parsed>(
   collectionName: string,
   values: unknown[],
-  schema: z.ZodMiniType<Parsed>,
+  schema: v.GenericSchema<unknown, Parsed>,
   idField: keyof Parsed,
 ): Promise<Parsed[]> {
   const recordsById = new Map<unknown, Parsed>();
   await forEachInTimeSlices(values, (value, index) => {
-    const result = schema.safeParse(value);
+    const result = v.safeParse(schema, value);
     if (!result.success) {
-      const fieldPath = result.error.issues[0]?.path ?? [];
+      const fieldPath = result.issues[0].path?.map(({ key }) => key) ?? [];
       throw new ExportFileError("invalidField", [`${collectionName}[${index}]`, ...fieldPath].join("."));
     }
-    if (recordsById.has(result.data[idField]))
+    if (recordsById.has(result.output[idField]))
       throw new ExportFileError("repeatedId", `${collectionName}[${index}]`);
-    recordsById.set(result.data[idField], result.data);
+    recordsById.set(result.output[idField], result.output);
   });
   return [...recordsById.values()];
 }

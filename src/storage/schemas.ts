@@ -1,4 +1,4 @@
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { LANGUAGES } from "@/domain/language";
 import type { Pin } from "@/domain/pins";
@@ -21,27 +21,36 @@ export const SCHEMA_VERSION = 1;
 /** Bounds a session document far below the 2 MB that Android can read back. */
 const MAX_SESSION_SELECTION_COUNT = MAX_PARTICIPANT_COUNT * CARD_STEPS.length * MAX_SELECTION_COUNT;
 
-const idSchema = z.string().check(z.regex(/^[\w-]{1,64}$/));
-const timestampSchema = z.iso.datetime();
+export const integerSchema = v.pipe(v.number(), v.safeInteger());
+export const offsetTimestampSchema = v.pipe(v.string(), v.isoTimestamp(), v.check(isExistingDate));
 
-function createTextSchema(maxLength: number): z.ZodMiniString<string> {
-  return z.string().check(z.maxLength(maxLength));
+const idSchema = v.pipe(v.string(), v.regex(/^[\w-]{1,64}$/));
+const timestampSchema = v.pipe(offsetTimestampSchema, v.regex(/T.+Z$/));
+
+/** Valibot's ISO formats accept days up to 31 in every month. `text` starts with YYYY-MM-DD. */
+function isExistingDate(text: string): boolean {
+  const day = Number(text.slice(8, 10));
+  return day <= 28 || new Date(text.slice(0, 10)).getUTCDate() === day;
+}
+
+function createTextSchema(maxLength: number): v.GenericSchema<unknown, string> {
+  return v.pipe(v.string(), v.maxLength(maxLength));
 }
 
 /** Field schemas that the stored documents and the export file share. */
 export const fieldSchemas = {
   id: idSchema,
-  mode: z.enum(SESSION_MODES),
+  mode: v.picklist(SESSION_MODES),
   title: createTextSchema(MAX_TEXT_LENGTHS.title),
   description: createTextSchema(MAX_TEXT_LENGTHS.description),
   name: createTextSchema(MAX_TEXT_LENGTHS.name),
   note: createTextSchema(MAX_TEXT_LENGTHS.note),
   customText: createTextSchema(MAX_TEXT_LENGTHS.customText),
-  colorIndex: z.int().check(z.gte(0), z.lt(MAX_PARTICIPANT_COUNT)),
-  cardStep: z.literal(CARD_STEPS),
-  step: z.literal(STEPS),
-  screen: z.enum(DRAFT_SCREENS),
-  localDate: z.iso.date(),
+  colorIndex: v.pipe(integerSchema, v.minValue(0), v.ltValue(MAX_PARTICIPANT_COUNT)),
+  cardStep: v.picklist(CARD_STEPS),
+  step: v.picklist(STEPS),
+  screen: v.picklist(DRAFT_SCREENS),
+  localDate: v.pipe(v.string(), v.isoDate(), v.check(isExistingDate)),
 };
 
 const sessionShape = {
@@ -49,17 +58,17 @@ const sessionShape = {
   mode: fieldSchemas.mode,
   title: fieldSchemas.title,
   description: fieldSchemas.description,
-  participants: z.array(
-    z.object({ id: idSchema, name: fieldSchemas.name, colorIndex: fieldSchemas.colorIndex }),
+  participants: v.array(
+    v.object({ id: idSchema, name: fieldSchemas.name, colorIndex: fieldSchemas.colorIndex }),
   ),
-  selections: z.array(
-    z.object({
+  selections: v.array(
+    v.object({
       id: idSchema,
       participantId: idSchema,
       step: fieldSchemas.cardStep,
-      cardId: z.optional(idSchema),
-      customText: z.optional(fieldSchemas.customText),
-      note: z.optional(fieldSchemas.note),
+      cardId: v.optional(idSchema),
+      customText: v.optional(fieldSchemas.customText),
+      note: v.optional(fieldSchemas.note),
       createdAt: timestampSchema,
     }),
   ),
@@ -81,32 +90,34 @@ export function isSessionConsistent({ mode, participants, selections }: Session)
   );
 }
 
-export const completedSessionSchema: z.ZodMiniType<CompletedSession> = z
-  .object({ ...sessionShape, completedAt: timestampSchema, completedLocalDate: fieldSchemas.localDate })
-  .check(z.refine(isSessionConsistent));
+export const completedSessionSchema: v.GenericSchema<unknown, CompletedSession> = v.pipe(
+  v.object({ ...sessionShape, completedAt: timestampSchema, completedLocalDate: fieldSchemas.localDate }),
+  v.check((session) => isSessionConsistent(session)),
+);
 
-export const draftSchema: z.ZodMiniType<Draft> = z
-  .object({
+export const draftSchema: v.GenericSchema<unknown, Draft> = v.pipe(
+  v.object({
     ...sessionShape,
     screen: fieldSchemas.screen,
     currentStep: fieldSchemas.step,
     currentParticipantId: idSchema,
-    hasSeenUrgentCareNotice: z.boolean(),
-  })
-  .check(z.refine(isSessionConsistent));
-
-export const pinsSchema: z.ZodMiniType<Pin[]> = z.array(
-  z.object({ cardId: idSchema, pinnedAt: timestampSchema, sessionId: z.optional(idSchema) }),
+    hasSeenUrgentCareNotice: v.boolean(),
+  }),
+  v.check((session) => isSessionConsistent(session)),
 );
 
-export const preferencesSchema: z.ZodMiniType<Preferences> = z.object({
-  language: z.nullable(z.enum(LANGUAGES)),
-  disclaimerAcknowledged: z.boolean(),
+export const pinsSchema: v.GenericSchema<unknown, Pin[]> = v.array(
+  v.object({ cardId: idSchema, pinnedAt: timestampSchema, sessionId: v.optional(idSchema) }),
+);
+
+export const preferencesSchema: v.GenericSchema<unknown, Preferences> = v.object({
+  language: v.nullable(v.picklist(LANGUAGES)),
+  disclaimerAcknowledged: v.boolean(),
 });
 
-export const reminderSettingsSchema: z.ZodMiniType<ReminderSettings> = z.object({
-  enabled: z.boolean(),
-  weekdays: z.array(z.int().check(z.gte(1), z.lte(7))),
-  time: z.iso.time({ precision: -1 }),
-  notificationIds: z.array(z.string()),
+export const reminderSettingsSchema: v.GenericSchema<unknown, ReminderSettings> = v.object({
+  enabled: v.boolean(),
+  weekdays: v.array(v.pipe(integerSchema, v.minValue(1), v.maxValue(7))),
+  time: v.pipe(v.string(), v.isoTime()),
+  notificationIds: v.array(v.string()),
 });

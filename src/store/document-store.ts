@@ -1,4 +1,4 @@
-import type * as z from "zod/mini";
+import type * as v from "valibot";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { KeyValueStorage } from "@/services/services";
@@ -30,7 +30,7 @@ export interface DocumentStore<Value> extends StoreApi<DocumentState<Value>> {
 
 interface DocumentOptions<Value> {
   key: string;
-  schema: z.ZodMiniType<Value>;
+  schema: v.GenericSchema<unknown, Value>;
   defaultValue: Value;
   /** Combines a value that was read late with the changes made meanwhile. By default the changes win. */
   merge?: (storedValue: Value, changedValue: Value) => Value;

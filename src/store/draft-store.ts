@@ -1,5 +1,5 @@
 import uuid from "react-native-uuid";
-import * as z from "zod/mini";
+import * as v from "valibot";
 
 import { copyDraft, createDraft } from "@/domain/draft";
 import { getLocalDate } from "@/domain/local-date";
@@ -34,7 +34,7 @@ export function createSelectionIdentity(): SelectionIdentity {
 export function createDraftStore(context: StorageContext, history: HistoryStore): DraftStore {
   const store = createDocumentStore<Draft | null>(context, {
     key: DOCUMENT_KEYS.draft,
-    schema: z.pipe(draftSchema, z.transform(clampPosition)),
+    schema: v.pipe(draftSchema, v.transform(clampPosition)),
     defaultValue: null,
   });
   let isSaving = false;
