@@ -1,18 +1,31 @@
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, renderRouter, screen } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
+import { PHASE_DELAY_MS } from "@/design-system/motion";
 import { StoresProvider } from "@/store/stores-provider";
 
-import { createFakeServices } from "../fakes/create-fake-services";
+import type { FakeServices } from "../fakes/create-fake-services";
+import {
+  createDraft,
+  createServices,
+  createSession,
+  type DraftOptions,
+  type DraftPosition,
+  type SessionOptions,
+  type StoredData,
+  TODAY,
+} from "./fixtures";
 
 /** Longer than the double-tap interval, the board's reveal and the delay before history loads. */
-const SETTLE_DURATION_MS = 500;
+const SETTLE_DURATION_MS = 8 * PHASE_DELAY_MS;
 
 export const PHONE = { width: 390, height: 844, fontScale: 1 };
 export const TABLET = { width: 1180, height: 820, fontScale: 1 };
 
-/** Renders the real routes on `services` and waits for the first screen. */
-export async function launchApp(services = createFakeServices(), { url = "/", window = PHONE } = {}) {
+/** Renders the real routes on `services` and waits for the screen of `url`. */
+export async function launchApp(services: FakeServices, { url = "/", window = PHONE } = {}) {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: new Date(`${TODAY}T12:00`) });
   Dimensions.set({ window: { ...window, scale: 3 }, screen: { ...window, scale: 3 } });
   renderRouter("./app", {
     initialUrl: url,
@@ -24,29 +37,29 @@ export async function launchApp(services = createFakeServices(), { url = "/", wi
 }
 
 /** Drops everything in memory, as a force-quit does, and launches again on the same storage. */
-export async function relaunchApp(services, options?) {
+export async function relaunchApp(services: FakeServices, options?: Parameters<typeof launchApp>[1]) {
   screen.unmount();
   await launchApp(services, options);
 }
 
+export function openRoute(url: string, data?: StoredData, window = PHONE) {
+  return launchApp(createServices(data), { url, window });
+}
+
+export function openDraft(position: DraftPosition, options?: DraftOptions, window = PHONE) {
+  return openRoute("/session", { draft: createDraft(position, options) }, window);
+}
+
+/** Opens the saved board, or the image preview, of a new completed session. */
+export function openSession(route: "board" | "share", options?: SessionOptions, window = PHONE) {
+  const session = createSession(options);
+  return openRoute(`/${route}/${session.id}`, { sessions: [session] }, window);
+}
+
 /** Runs the timers and promises of `durationMs`, rendering in between so that chained timers run too. */
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
-  const sliceCount = Math.max(1, Math.ceil(durationMs / 70));
+  const sliceCount = Math.max(1, Math.ceil(durationMs / PHASE_DELAY_MS));
   for (let sliceIndex = 0; sliceIndex < sliceCount; sliceIndex += 1) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs / sliceCount));
   }
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime();
-}
-
-export async function pressButton(name: string | RegExp) {
-  await pressControl("button", name);
-}
-
-export async function typeText(label: string | RegExp, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(0);
 }

@@ -1,7 +1,9 @@
+import { recordConsoleMessages, takeConsoleMessages } from "./console-messages";
 import { device as mockDevice, resetDevice } from "./device";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => mockDevice.locales,
+  getCalendars: () => [mockDevice.calendar],
   useCalendars: () => [mockDevice.calendar],
 }));
 
@@ -10,18 +12,29 @@ jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(async () => {}),
 }));
 
-// expo-router's testing library installs Reanimated's mock, which lacks this hook.
+// expo-router's testing library installs Reanimated's mock, which lacks these exports.
 jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
+  LayoutAnimationConfig: ({ children }) => children,
   useReducedMotion: () => mockDevice.isMotionReduced,
 }));
 
-// Jest has no layout. With these sizes a list mounts about its first 20 cells, as a tall screen would.
+// Without sizes a list mounts no cells.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
   measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: 150 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: mockDevice.listRowHeight }),
 }));
 
+// React's development build captures a stack trace per element, which at Jest's limit of 100 frames is slow.
+Error.stackTraceLimit = 10;
+
+recordConsoleMessages();
+
 beforeEach(resetDevice);
+
+afterEach(() => {
+  const messages = takeConsoleMessages();
+  if (messages.length > 0) throw new Error(`Unexpected console output:\n${messages.join("\n")}`);
+});

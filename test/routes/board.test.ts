@@ -1,0 +1,181 @@
+import { screen } from "expo-router/testing-library";
+
+import { BodyFigure } from "@/components/body-figure";
+import { getSkipCardId } from "@/domain/steps";
+
+import { doubleTapButton, pressButton, pressDialogButton, pressHardwareBack } from "../support/actions";
+import { createDraft, createSession, getStoredValue, TODAY } from "../support/fixtures";
+import { advanceTime, openDraft, openRoute, openSession, relaunchApp } from "../support/launch-app";
+import {
+  getAlert,
+  getButton,
+  getHeading,
+  getNames,
+  getSessionTitles,
+  getTexts,
+  PHASE_NAMES,
+  queryButton,
+  withinPhase,
+} from "../support/queries";
+
+const COUPLE = ["Marta", "Luca"];
+
+describe("board", () => {
+  test("it shows the description and the notes", async () => {
+    await openSession("board", {
+      description: "Two deadlines",
+      choices: { 4: [[{ cardId: "emotion-fear", note: "Of failing" }]] },
+    });
+    expect(withinPhase(1).getByText("Two deadlines")).toBeOnTheScreen();
+    expect(withinPhase(4).getByText("Of failing")).toBeOnTheScreen();
+  });
+
+  test("a collective board groups each phase's cards by participant", async () => {
+    await openSession("board", { names: COUPLE });
+    const texts = getTexts(withinPhase(4).getAllByText(/^(Marta|Luca|Fear|Sadness)$/));
+    expect(texts).toEqual(["Marta", "Fear", "Luca", "Sadness"]);
+  });
+
+  test("its body figure glows where the selected cards are", async () => {
+    await openSession("board", { choices: { 3: [["sensation-tight-chest", "sensation-queasy"]] } });
+    expect(withinPhase(3).UNSAFE_getByType(BodyFigure).props.glowingRegions).toEqual(["chest", "belly"]);
+  });
+
+  test("a card that the app no longer bundles has a placeholder", async () => {
+    await openSession("board", { choices: { 5: [["need-withdrawn"]] } });
+    expect(withinPhase(5).getByText("Card no longer available")).toBeOnTheScreen();
+  });
+
+  test("a custom phrase stays as written in another language", async () => {
+    const session = createSession({ choices: { 7: [[{ customText: "One call is enough." }]] } });
+    await openRoute(`/board/${session.id}`, { sessions: [session], language: "es" });
+    expect(withinPhase(7).getByText("One call is enough.")).toBeOnTheScreen();
+  });
+
+  test("an individual board never shows the stored English name Me in another language", async () => {
+    await openRoute("/session", { draft: createDraft("board"), language: "it" });
+    expect(withinPhase(4).getByText("Paura")).toBeOnTheScreen();
+    expect(screen.queryAllByText("Me")).toEqual([]);
+  });
+
+  test("common ground lists needs first, with who chose each card and one question", async () => {
+    const choices = {
+      2: [["feeling-calm"], ["feeling-calm"], ["feeling-calm"]],
+      5: [["need-space"], ["need-rest"], ["need-space"]],
+    };
+    await openSession("board", { names: ["Marta", "Luca", "Inés"], choices });
+    const texts = getTexts(screen.getAllByText(/^(Space|Calm|Marta, Inés|Everyone)$/));
+    expect(texts.slice(0, 4)).toEqual(["Space", "Marta, Inés", "Calm", "Everyone"]);
+    expect(screen.getByText("What would one small step toward this look like?")).toBeOnTheScreen();
+  });
+
+  test("with only the skip card in common, the board has one kind sentence", async () => {
+    const skipCardId = getSkipCardId("need");
+    await openSession("board", { names: COUPLE, choices: { 5: [[skipCardId], [skipCardId]] } });
+    expect(screen.getByText(/You each see this in your own way/)).toBeOnTheScreen();
+  });
+
+  test("Back to edit returns to the closing phrase", async () => {
+    await openDraft("board");
+    await pressButton("Back to edit");
+    expect(screen.getByRole("radio", { name: "I can take this one step at a time." })).toBeChecked();
+  });
+
+  test("Continue returns to a board that was reached but not saved", async () => {
+    await openRoute("/", { draft: createDraft("board") });
+    await pressButton("Continue");
+    expect(getButton("Save")).toBeOnTheScreen();
+  });
+});
+
+describe("Save", () => {
+  test("the confirmation shows the closing phrase", async () => {
+    await openDraft("board");
+    await pressButton("Save");
+    expect(getHeading("Carry this with you")).toBeOnTheScreen();
+    expect(screen.getByText("I can take this one step at a time.")).toBeOnTheScreen();
+  });
+
+  test("a draft from an earlier day is completed on the day of Save", async () => {
+    const services = await openDraft("board", { localDate: "2027-03-01" });
+    await pressButton("Save");
+    const sessionKey = [...services.storage.entries.keys()].find((key) => key.startsWith("session/"))!;
+    expect(getStoredValue(services, sessionKey).completedLocalDate).toBe(TODAY);
+  });
+
+  test("hardware Back from the confirmation leads to Home, not into the steps", async () => {
+    await openDraft("board");
+    await pressButton("Save");
+    await pressHardwareBack();
+    expect(getSessionTitles()).toEqual(["Too much at once"]);
+    expect(queryButton("Continue")).toBeNull();
+  });
+
+  test("a double tap on Finish does not save", async () => {
+    await openDraft(7, { choices: { 7: [["phrase-one-step"]] } });
+    await doubleTapButton("Finish", "Save");
+    expect(getButton("Save")).toBeOnTheScreen();
+  });
+
+  test("a double tap on Save does not skip the confirmation", async () => {
+    await openDraft("board");
+    await doubleTapButton("Save", "See it in History");
+    expect(getHeading("Carry this with you")).toBeOnTheScreen();
+  });
+
+  test("a failed Save keeps the board, and Retry stores the session", async () => {
+    const services = await openDraft("board");
+    services.storage.failWrites();
+    await pressButton("Save");
+    expect(getAlert(/The board couldn’t be saved/)).toBeOnTheScreen();
+    expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+    services.storage.clearFailures();
+    await pressButton("Retry");
+    await relaunchApp(services);
+    expect(getSessionTitles()).toEqual(["Too much at once"]);
+  });
+
+  test("the confirmation waits for the write", async () => {
+    const { storage } = await openDraft("board");
+    const releaseWrites = storage.holdWrites();
+    await pressButton("Save");
+    expect(screen.queryByText("Board saved")).toBeNull();
+    releaseWrites();
+    await advanceTime();
+    expect(screen.getByText("Board saved")).toBeOnTheScreen();
+  });
+});
+
+describe("saved board", () => {
+  test("it is read-only except for deletion", async () => {
+    await openSession("board");
+    expect(getNames("button").sort()).toEqual(["Back", "Delete session", "Need help?", "Share image"]);
+  });
+
+  test("Delete removes the session from History and storage, and pins remain", async () => {
+    const services = await openRoute("/history", {
+      sessions: [createSession()],
+      pinnedCardIds: ["need-rest"],
+    });
+    await pressButton("Too much at once");
+    await pressButton("Delete session");
+    await pressDialogButton("Delete");
+    expect(getHeading("No sessions yet.")).toBeOnTheScreen();
+    expect([...services.storage.entries.keys()]).toEqual(["preferences", "pins"]);
+  });
+
+  test("cancelling Delete writes nothing", async () => {
+    const { storage } = await openSession("board");
+    await pressButton("Delete session");
+    await pressDialogButton("Cancel");
+    expect(storage.writes).toEqual([]);
+  });
+
+  test("a failed Delete says so", async () => {
+    const { storage } = await openSession("board");
+    storage.failWrites();
+    await pressButton("Delete session");
+    await pressDialogButton("Delete");
+    expect(getAlert(/The session couldn’t be deleted/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,250 @@
+import { screen } from "expo-router/testing-library";
+import { StyleSheet, View } from "react-native";
+
+import { ParticipantAvatar } from "@/components/participant-avatar";
+
+import {
+  doubleTapButton,
+  longPressCard,
+  pressButton,
+  pressCheckbox,
+  pressDialogButton,
+  pressHardwareBack,
+  pressRadio,
+  typeText,
+} from "../support/actions";
+import { createDraft, getStoredValue } from "../support/fixtures";
+import { openDraft, openRoute, relaunchApp } from "../support/launch-app";
+import {
+  getAlert,
+  getAnnouncements,
+  getButton,
+  getCheckbox,
+  getHeading,
+  getNames,
+  getSelectionBarLabels,
+  getSessionTitles,
+  queryButton,
+} from "../support/queries";
+
+const COUPLE = ["Marta", "Luca"];
+const TRIO = ["Marta", "Luca", "Inés"];
+const FEELINGS_OF_TRIO = { 2: [["feeling-drained"], ["feeling-calm"], ["feeling-hopeful"]] };
+
+function getTypedNames() {
+  return screen.getAllByLabelText(/^Name of person/).map(({ props }) => props.value);
+}
+
+describe("participant list", () => {
+  test("it says who sees the cards, that anyone may pass, and when not to use it", async () => {
+    await openDraft("participants", { names: COUPLE });
+    const safetyText = /Everyone will see all cards and notes.*anyone may pass.*doesn’t feel safe/;
+    expect(screen.getByText(safetyText)).toBeOnTheScreen();
+  });
+
+  test("it holds at most eight people", async () => {
+    await openDraft("participants", { names: ["A", "B", "C", "D", "E", "F", "G"] });
+    await pressButton("Add a person");
+    expect(getTypedNames()).toHaveLength(8);
+    expect(queryButton("Add a person")).toBeNull();
+  });
+
+  test("two people must remain", async () => {
+    await openDraft("participants", { names: TRIO });
+    await pressButton("Remove Luca");
+    expect(getTypedNames()).toEqual(["Marta", "Inés"]);
+    expect(getButton("Remove Marta")).toBeDisabled();
+  });
+
+  test("two people with the same initial have different colours", async () => {
+    await openDraft("participants", { names: ["Ana", "Ana"] });
+    const avatars = screen.UNSAFE_getAllByType(ParticipantAvatar);
+    const colors = avatars.map(
+      (avatar) => StyleSheet.flatten(avatar.findByType(View).props.style).backgroundColor,
+    );
+    expect(new Set(colors).size).toBe(2);
+  });
+
+  test("a name of only spaces is refused", async () => {
+    await openDraft("participants", { names: COUPLE });
+    await typeText("Name of person 2", "   ");
+    expect(getAlert("Write a name or a nickname.")).toBeOnTheScreen();
+    expect(getButton("Continue")).toBeDisabled();
+  });
+
+  test("after a force-quit, Continue returns to the list as it was typed", async () => {
+    const services = await openDraft("participants", { names: COUPLE });
+    await pressButton("Add a person");
+    await typeText("Name of person 3", "In");
+    await relaunchApp(services);
+    await pressButton("Continue");
+    expect(getTypedNames()).toEqual(["Marta", "Luca", "In"]);
+  });
+
+  test("moving a person changes the order and is announced", async () => {
+    await openDraft("participants", { names: TRIO });
+    await pressButton("Move Inés up");
+    expect(getTypedNames()).toEqual(["Marta", "Inés", "Luca"]);
+    expect(getAnnouncements()).toContain("Inés is now 2 of 3");
+  });
+
+  test("Back from step 1 reaches it, and a renamed person keeps their turn", async () => {
+    await openDraft(1, { names: COUPLE });
+    await pressButton("Back");
+    await typeText("Name of person 1", "Martina");
+    await pressButton("Continue");
+    expect(screen.getByText("Martina’s turn")).toBeOnTheScreen();
+  });
+
+  test("after a person is added, the flow resumes at that person's first turn", async () => {
+    await openDraft("participants", { names: COUPLE, choices: FEELINGS_OF_TRIO });
+    await pressButton("Add a person");
+    await typeText("Name of person 3", "Inés");
+    await pressButton("Continue");
+    expect(screen.getByText("Step 2 of 7")).toBeOnTheScreen();
+    expect(screen.getByText("Inés’s turn")).toBeOnTheScreen();
+  });
+
+  test("removing a person with selections asks first, then removes their cards too", async () => {
+    const services = await openDraft("participants", { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await pressButton("Remove Luca");
+    expect(getTypedNames()).toEqual(TRIO);
+    await pressDialogButton("Remove");
+    expect(getStoredValue(services, "draft")).toMatchObject({
+      participants: [{ name: "Marta" }, { name: "Inés" }],
+      selections: [{ cardId: "feeling-drained" }, { cardId: "feeling-hopeful" }],
+    });
+  });
+});
+
+describe("turns", () => {
+  test("a turn shows only that person's selections", async () => {
+    await openDraft(2, { names: TRIO, turnIndex: 1, choices: FEELINGS_OF_TRIO });
+    expect(getCheckbox("Drained")).not.toBeChecked();
+    expect(getSelectionBarLabels()).toEqual(["Calm"]);
+  });
+
+  test("Next person changes the turn bar and is announced", async () => {
+    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await pressButton("Next person");
+    expect(screen.getByText("Luca’s turn")).toBeOnTheScreen();
+    expect(screen.getByText("2 of 3")).toBeOnTheScreen();
+    expect(getAnnouncements().at(-1)).toBe("Luca’s turn, 2 of 3");
+  });
+
+  test("Next person resets the search and the filter", async () => {
+    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await typeText("Search feelings", "burnout");
+    await pressRadio("Low");
+    await pressButton("Next person");
+    expect(screen.getByLabelText("Search feelings")).toHaveDisplayValue("");
+    expect(screen.getByRole("radio", { name: "All" })).toBeChecked();
+  });
+
+  test("a double tap on Next person does not skip a person", async () => {
+    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await doubleTapButton("Next person");
+    expect(screen.getByText("Luca’s turn")).toBeOnTheScreen();
+  });
+
+  test("a double tap on Done in the notes does not pass the turn", async () => {
+    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await pressButton("Notes");
+    await doubleTapButton("Done", "Next person");
+    expect(screen.getByText("Marta’s turn")).toBeOnTheScreen();
+  });
+
+  test("Back goes to the previous person, then to the last person of the previous step", async () => {
+    await openDraft(5, { names: TRIO, turnIndex: 1 });
+    await pressButton("Back");
+    expect(screen.getByText("Marta’s turn")).toBeOnTheScreen();
+    await pressButton("Back");
+    expect(screen.getByText("Step 4 of 7")).toBeOnTheScreen();
+    expect(screen.getByText("Inés’s turn")).toBeOnTheScreen();
+  });
+
+  test("after a force-quit, Continue returns to the same turn", async () => {
+    const services = await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await pressButton("Next person");
+    await relaunchApp(services);
+    await pressButton("Continue");
+    expect(screen.getByText("Luca’s turn")).toBeOnTheScreen();
+  });
+
+  test("two people with the same name can be told apart", async () => {
+    await openDraft(2, { names: ["Ana", "Ana"], turnIndex: 1 });
+    expect(screen.getByText("Ana (2)’s turn")).toBeOnTheScreen();
+  });
+
+  test("a whole session works by role and name alone", async () => {
+    await openRoute("/session");
+    await pressButton(/^Collective\./);
+    await typeText("Name of person 1", "Marta");
+    await typeText("Name of person 2", "Luca");
+    await pressButton("Continue");
+    await pressButton("Family");
+    await pressButton("Next");
+    for (const label of ["Drained", "Lump in my throat", "Fear", "Rest", "A short walk"]) {
+      await pressCheckbox(label);
+      await pressButton("Next person");
+      await pressCheckbox("I can’t say right now");
+      await pressButton("Next step");
+    }
+    await pressRadio("I can ask for help with this.");
+    await pressButton("Next person");
+    await pressRadio("I can’t say right now");
+    await pressButton("Finish");
+    await pressButton("Save");
+    await pressButton("See it in History");
+    await pressDialogButton("It’s my phone");
+    expect(getSessionTitles()).toEqual(["Family"]);
+  });
+});
+
+describe("the owner's privacy", () => {
+  test("a turn shows no tabs, no Pinned filter and no earlier pin", async () => {
+    await openRoute("/", { draft: createDraft(2, { names: COUPLE }), pinnedCardIds: ["feeling-drained"] });
+    await pressButton("Continue");
+    expect(getNames("tab")).toEqual([]);
+    expect(getNames("radio")).not.toContain("Pinned");
+    expect(getCheckbox("Drained")).not.toHaveAccessibleName(/Pinned/);
+  });
+
+  test("a long press neither reveals nor removes an earlier pin", async () => {
+    const draft = createDraft(2, { names: COUPLE });
+    const { storage } = await openRoute("/session", { draft, pinnedCardIds: ["feeling-drained"] });
+    await longPressCard("feeling-drained");
+    expect(getAnnouncements().at(-1)).toBe("Drained pinned");
+    expect(storage.writes).toEqual([]);
+  });
+
+  test("a card pinned during the session shows as pinned", async () => {
+    await openDraft(2, { names: COUPLE });
+    await longPressCard("feeling-drained");
+    expect(getCheckbox("Drained")).toHaveAccessibleName(/Pinned\.$/);
+  });
+
+  test.each([
+    ["It’s my phone", "/"],
+    ["Stay here", "/session"],
+  ])("Close asks for the phone, and the answer %s leads to %s", async (answer, expectedPathname) => {
+    await openDraft(1, { names: COUPLE });
+    await pressButton("Close");
+    await pressDialogButton(answer);
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
+  test("hardware Back on the participant list asks for the phone", async () => {
+    await openDraft("participants", { names: COUPLE });
+    await pressHardwareBack();
+    expect(getHeading("Hand the phone back")).toBeOnTheScreen();
+  });
+
+  test.each(["Go to Home", "See it in History"])("after Save, %s asks for the phone first", async (name) => {
+    await openDraft("board", { names: COUPLE });
+    await pressButton("Save");
+    await pressButton(name);
+    expect(getHeading("Hand the phone back")).toBeOnTheScreen();
+    expect(screen).toHavePathname("/session");
+  });
+});

@@ -1,0 +1,251 @@
+import { fireEvent, screen } from "expo-router/testing-library";
+
+import { DOCUMENT_KEYS, getSessionKey } from "@/storage/keys";
+import { MAX_EXPORT_FILE_BYTES } from "@/storage/parse-export";
+import { type ExportContent, serializeExport } from "@/storage/serialize-export";
+
+import type { FakeServices } from "../fakes/create-fake-services";
+import { pressButton, pressDialogButton, typeText } from "../support/actions";
+import {
+  createDraft,
+  createServices,
+  createSession,
+  getSharedExport,
+  getStoredValue,
+  type StoredData,
+} from "../support/fixtures";
+import { advanceTime, launchApp, openDraft, openRoute } from "../support/launch-app";
+import { getAlert, getButton, getHeading, getNames, getSessionTitles } from "../support/queries";
+
+const SESSIONS = [
+  createSession({ title: "Today" }),
+  createSession({ title: "Monday", localDate: "2027-03-08" }),
+];
+const SESSION_KEY = getSessionKey(SESSIONS[1]!);
+const ALL_DATA = { sessions: SESSIONS, draft: createDraft(1), pinnedCardIds: ["need-rest"], reminders: {} };
+const TRUNCATED_JSON = '{"schemaVersion":1,"val';
+const EXPORT_TEXT = createExportText({ sessions: SESSIONS });
+
+function createExportText(content: Partial<ExportContent>) {
+  return serializeExport({ sessions: [], draft: null, pins: [], ...content }, "2027-03-10T09:00:00.000Z");
+}
+
+function editExport(changes: object) {
+  return JSON.stringify({ ...JSON.parse(EXPORT_TEXT), ...changes });
+}
+
+function openWithTruncatedValue(url: string, key: string) {
+  const services = createServices(ALL_DATA);
+  services.storage.entries.set(key, TRUNCATED_JSON);
+  return launchApp(services, { url });
+}
+
+async function chooseFile(file: FakeServices["filePicker"]["file"], data?: StoredData) {
+  const services = await openRoute("/restore", data);
+  services.filePicker.file = file;
+  await pressButton("Choose a file");
+  return services;
+}
+
+describe("storage faults", () => {
+  test("a failed autosave keeps the text and says so, and Retry stores it", async () => {
+    const services = await openDraft(1);
+    services.storage.failWrites();
+    await typeText("Give it a title", "The interview");
+    expect(getAlert(/Your latest changes aren’t saved yet/)).toBeOnTheScreen();
+    services.storage.clearFailures();
+    await pressButton("Retry");
+    expect(getStoredValue(services, "draft").title).toBe("The interview");
+    expect(getNames("alert")).toEqual([]);
+  });
+
+  test.each(Object.values(DOCUMENT_KEYS))("with unreadable %s, the app opens and says so", async (key) => {
+    await openWithTruncatedValue("/", key);
+    expect(getAlert("Some saved data couldn’t be read. It has been kept as it is.")).toBeOnTheScreen();
+  });
+
+  test("with an unreadable session, the app shows the others and says how many are missing", async () => {
+    await openWithTruncatedValue("/", SESSION_KEY);
+    expect(getAlert("1 session couldn’t be read. It has been kept as it is.")).toBeOnTheScreen();
+    expect(getSessionTitles()).toEqual(["Today"]);
+  });
+
+  test("Retry after a failed read shows the data", async () => {
+    const services = createServices(ALL_DATA);
+    services.storage.failReads();
+    await launchApp(services);
+    services.storage.clearFailures();
+    await pressButton("Retry");
+    expect(getSessionTitles()).toEqual(["Today", "Monday"]);
+    expect(getButton("Continue")).toBeOnTheScreen();
+  });
+
+  test("a draft whose read failed is replaced only after a question", async () => {
+    const services = createServices({ draft: createDraft(1) });
+    services.storage.failReads((key) => key === "draft");
+    await launchApp(services);
+    await pressButton("Start your first session");
+    expect(getStoredValue(services, "draft")).toBeDefined();
+    await pressDialogButton("Discard and start new");
+    await pressButton(/^Individual\./);
+    expect(getStoredValue(services, "draft").title).toBe("");
+  });
+});
+
+describe("export", () => {
+  test("the text beside it warns about backups and about who can read the file", async () => {
+    await openRoute("/settings");
+    expect(getButton("Export data")).toHaveTextContent(/backups do not include.*Anyone who gets the file/);
+  });
+
+  test("it includes an incomplete draft and the pins", async () => {
+    const services = await openRoute("/settings", {
+      draft: createDraft(1, { title: "" }),
+      pinnedCardIds: ["need-rest"],
+    });
+    await pressButton("Export data");
+    expect(getSharedExport(services)).toMatchObject({
+      sessions: [{ status: "draft", title: "" }],
+      pins: [{ cardId: "need-rest" }],
+    });
+  });
+
+  test.each([
+    ["session", SESSION_KEY, /^1 session couldn’t be read and is missing from the export/],
+    ["draft", "draft", /^Your unfinished session or your pins .* missing from the export/],
+  ])("it says that an unreadable %s is missing", async (_, key, expectedMessage) => {
+    await openWithTruncatedValue("/settings", key);
+    await pressButton("Export data");
+    expect(getAlert(expectedMessage)).toBeOnTheScreen();
+  });
+
+  test("a second tap while it runs opens no second share sheet", async () => {
+    const { fileSharer } = await openRoute("/settings");
+    fireEvent.press(getButton("Export data"));
+    await pressButton("Export data");
+    expect(fileSharer.sharedFiles).toHaveLength(1);
+  });
+
+  test("a failed share says so", async () => {
+    const { fileSharer } = await openRoute("/settings");
+    fileSharer.shouldFailShare = true;
+    await pressButton("Export data");
+    expect(getAlert(/The export couldn’t be created/)).toBeOnTheScreen();
+  });
+});
+
+describe("restore", () => {
+  test("it shows what the file would add before it writes anything", async () => {
+    const pins = [{ cardId: "need-rest", pinnedAt: "2027-03-01T09:00:00.000Z" }];
+    const text = createExportText({ sessions: SESSIONS, draft: createDraft(2), pins });
+    const { storage } = await chooseFile({ text });
+    for (const line of ["2 sessions", "1 unfinished session", "1 pinned card"])
+      expect(screen.getByText(line)).toBeOnTheScreen();
+    expect(storage.writes).toEqual([]);
+  });
+
+  test("Restore merges the file's sessions with those on the phone", async () => {
+    const sessions = [SESSIONS[0]!, createSession({ title: "Tuesday", localDate: "2027-03-09" })];
+    await chooseFile({ text: EXPORT_TEXT }, { sessions });
+    await pressButton("Restore");
+    await pressButton("Done");
+    expect(getSessionTitles()).toEqual(["Today", "Tuesday", "Monday"]);
+  });
+
+  test("a file that was restored before adds nothing", async () => {
+    await chooseFile({ text: EXPORT_TEXT }, { sessions: SESSIONS });
+    expect(getHeading("Nothing new to add")).toBeOnTheScreen();
+    expect(getNames("button")).not.toContain("Restore");
+  });
+
+  test("it says that the file's draft is left out when one exists", async () => {
+    await chooseFile({ text: createExportText({ draft: createDraft(2) }) }, { draft: createDraft(1) });
+    expect(screen.getByText(/unfinished session is left out/)).toBeOnTheScreen();
+  });
+
+  test("it says that a session replaces an unreadable one", async () => {
+    const { filePicker } = await openWithTruncatedValue("/restore", SESSION_KEY);
+    filePicker.file = { text: EXPORT_TEXT };
+    await pressButton("Choose a file");
+    expect(screen.getByText("1 of them replaces a session that couldn’t be read.")).toBeOnTheScreen();
+  });
+
+  test.each([
+    ["truncated", { text: EXPORT_TEXT.slice(0, 200) }, /incomplete or damaged/],
+    ["from another app", { text: '{"notes":[]}' }, /not a Sentiero export/],
+    ["from a newer version", { text: editExport({ schemaVersion: 2 }) }, /newer version of Sentiero/],
+    ["missing a session", { text: editExport({ sessions: [] }) }, /not in this file \(selections\[0\]/],
+    ["repeating an id", { text: createExportText({ sessions: [...SESSIONS, ...SESSIONS] }) }, /same id/],
+    ["oversized", { text: EXPORT_TEXT, sizeInBytes: MAX_EXPORT_FILE_BYTES + 1 }, /larger than 100 MB/],
+  ])(
+    "a file that is %s gets a message with the cause and changes nothing",
+    async (_, file, expectedCause) => {
+      const { storage } = await chooseFile(file);
+      expect(getAlert(expectedCause)).toHaveTextContent(/Nothing was changed\.$/);
+      expect(storage.writes).toEqual([]);
+    },
+  );
+
+  test("cancelling the file picker shows no message", async () => {
+    await chooseFile(null);
+    expect(getNames("alert")).toEqual([]);
+    expect(getButton("Choose a file")).toBeEnabled();
+  });
+
+  test("a long restore shows its progress", async () => {
+    const sessions = Array.from({ length: 60 }, () => createSession());
+    const { storage } = await chooseFile({ text: createExportText({ sessions }) });
+    const releaseWrites = storage.holdWrites((key) => key === getSessionKey(sessions.at(-1)!));
+    await pressButton("Restore");
+    expect(getNames("progressbar")).toEqual(["Restoring 50 of 60…"]);
+    releaseWrites();
+    await advanceTime();
+    expect(getHeading("Restored")).toBeOnTheScreen();
+  });
+
+  test("an interrupted restore says so, and completes when run again", async () => {
+    const { storage } = await chooseFile({ text: EXPORT_TEXT });
+    storage.failWrites((key) => key === SESSION_KEY);
+    await pressButton("Restore");
+    expect(getAlert(/The restore stopped before the end/)).toBeOnTheScreen();
+    storage.clearFailures();
+    await pressButton("Choose a file");
+    await pressButton("Restore");
+    await pressButton("Done");
+    expect(getSessionTitles()).toEqual(["Today", "Monday"]);
+  });
+});
+
+describe("delete all data", () => {
+  test.each([
+    ["en", "Delete everything", " delete ", "BORRAR"],
+    ["es", "Borrar todo", "Borrar ", "DELETE"],
+    ["it", "Elimina tutto", " elimina", "ELIMIN"],
+  ] as const)("in %s, %s needs the word %j", async (language, buttonName, acceptedText, refusedText) => {
+    await openRoute("/delete-data", { language });
+    await typeText(/DELETE|BORRAR|ELIMINA/, refusedText);
+    expect(getButton(buttonName)).toBeDisabled();
+    await typeText(/DELETE|BORRAR|ELIMINA/, acceptedText);
+    expect(getButton(buttonName)).toBeEnabled();
+  });
+
+  test("only the language stays, so the disclaimer appears again", async () => {
+    const services = await openRoute("/delete-data", { ...ALL_DATA, language: "it" });
+    services.storage.entries.set(SESSION_KEY, TRUNCATED_JSON);
+    services.fileSharer.cachedFiles.set("sentiero-2027-03-10.json", EXPORT_TEXT);
+    await typeText(/ELIMINA/, "ELIMINA");
+    await pressButton("Elimina tutto");
+    expect(getButton("Ho capito")).toBeOnTheScreen();
+    expect([...services.storage.entries.keys(), ...services.fileSharer.cachedFiles.keys()]).toEqual([
+      "preferences",
+    ]);
+  });
+
+  test("a failed deletion says so", async () => {
+    const { storage } = await openRoute("/delete-data", ALL_DATA);
+    storage.failWrites();
+    await typeText("Type DELETE to confirm", "DELETE");
+    await pressButton("Delete everything");
+    expect(getAlert(/Not everything could be deleted/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,206 @@
+import { screen } from "expo-router/testing-library";
+
+import { createFakeServices } from "../fakes/create-fake-services";
+import { pressButton, pressCheckbox, pressControl, pressRadio, returnToForeground } from "../support/actions";
+import { device } from "../support/device";
+import { createDraft, createServices, getStoredValue } from "../support/fixtures";
+import { launchApp, openDraft, openRoute, relaunchApp } from "../support/launch-app";
+import { getAlert, getButton, getCheckbox, getNames } from "../support/queries";
+
+const TWO_REMINDERS = { reminders: { enabled: true, weekdays: [1, 7] } };
+
+function getRemindersSwitch() {
+  return screen.getByRole("switch", { name: "Reminders" });
+}
+
+function toggleReminders() {
+  return pressControl("switch", "Reminders");
+}
+
+function returnFromAnotherTimeZone() {
+  device.calendar.timeZone = "America/Mexico_City";
+  return returnToForeground();
+}
+
+describe("language", () => {
+  test.each([
+    [["fr", "it", "es"], "Ho capito"],
+    [["fr"], "I understand"],
+  ])(
+    "device languages %j give the first supported one, else English",
+    async (languageCodes, expectedLabel) => {
+      device.locales = languageCodes.map((languageCode) => ({ languageCode, regionCode: null }));
+      await launchApp(createFakeServices());
+      expect(getButton(expectedLabel)).toBeOnTheScreen();
+    },
+  );
+
+  test("a chosen language applies at once and after a relaunch", async () => {
+    const services = await openRoute("/settings");
+    await pressRadio("Español");
+    expect(getNames("tab")).toEqual(["Inicio", "Cartas", "Historial", "Ajustes"]);
+    await relaunchApp(services);
+    expect(getNames("tab")).toContain("Ajustes");
+  });
+});
+
+describe("care", () => {
+  test.each([
+    ["the disclaimer", "/", createFakeServices()],
+    ["Home", "/", createServices()],
+    ["Settings", "/settings", createServices()],
+    [
+      "the participant list",
+      "/session",
+      createServices({ draft: createDraft("participants", { names: ["A", "B"] }) }),
+    ],
+    ["the board", "/session", createServices({ draft: createDraft("board") })],
+  ])("Need help? on %s opens the crisis notice", async (_, url, services) => {
+    await launchApp(services, { url });
+    await pressButton("Need help?");
+    expect(screen.getByText(/in danger or in crisis, contact your local emergency/)).toBeOnTheScreen();
+  });
+
+  test("the numbers follow the device's region, not its language", async () => {
+    device.calendar.timeZone = "America/Mexico_City";
+    await openRoute("/help");
+    expect(screen.getByText("911")).toBeOnTheScreen();
+    expect(screen.getByText("800 911 2000")).toBeOnTheScreen();
+  });
+
+  test("an unlisted region gets the general notice and no number", async () => {
+    device.calendar.timeZone = "Europe/Paris";
+    await openRoute("/help");
+    expect(screen.getByText(/no numbers for your region/)).toBeOnTheScreen();
+    expect(getNames("button", /^Call /)).toEqual([]);
+  });
+
+  test("after another region is picked, Call dials its number with the leading zero", async () => {
+    const { linkOpener } = await openRoute("/help");
+    await pressRadio("Spain");
+    await pressButton(/^Call Support line/);
+    expect(linkOpener.dialedNumbers).toEqual(["024"]);
+  });
+
+  test("a failed call says to dial the number from a phone", async () => {
+    const { linkOpener } = await openRoute("/help");
+    linkOpener.shouldFailDial = true;
+    await pressButton(/^Call Emergency services/);
+    expect(getAlert(/Dial 999 from a phone/)).toBeOnTheScreen();
+  });
+
+  test("a chest card shows the urgent care line once per session, across a force-quit", async () => {
+    const services = await openDraft(3);
+    await pressCheckbox("Tight chest");
+    expect(getAlert("If this is sudden or severe, call emergency services.")).toBeOnTheScreen();
+    await pressCheckbox("Tight chest");
+    await relaunchApp(services, { url: "/session" });
+    await pressCheckbox("Tight chest");
+    expect(getNames("alert")).toEqual([]);
+  });
+
+  test("Settings shows the care disclaimer and the crisis notice", async () => {
+    await openRoute("/settings");
+    expect(screen.getByText(/not a substitute for medical/)).toBeOnTheScreen();
+    expect(screen.getByText("Contact your local emergency services now.")).toBeOnTheScreen();
+  });
+});
+
+describe("reminders", () => {
+  test("turning them on schedules Monday 09:00 and stores the notification id", async () => {
+    const services = await openRoute("/settings");
+    await toggleReminders();
+    const { scheduled } = services.notifier;
+    expect(scheduled).toMatchObject([{ weekday: 1, time: "09:00", text: "Time for a moment with yourself" }]);
+    expect(getStoredValue(services, "reminders").notificationIds).toEqual([scheduled[0]!.id]);
+  });
+
+  test("turning them off cancels every notification", async () => {
+    const { notifier } = await openRoute("/settings", TWO_REMINDERS);
+    await toggleReminders();
+    expect(notifier.scheduled).toEqual([]);
+  });
+
+  test("turning them on needs a weekday", async () => {
+    await openRoute("/settings");
+    await pressCheckbox("Monday");
+    await toggleReminders();
+    expect(getAlert("Choose at least one day.")).toBeOnTheScreen();
+    expect(getRemindersSwitch()).not.toBeChecked();
+  });
+
+  test("the last weekday stays while they are on", async () => {
+    await openRoute("/settings", { reminders: { enabled: true } });
+    await pressCheckbox("Monday");
+    expect(getCheckbox("Monday")).toBeChecked();
+  });
+
+  test("in a week that starts on Sunday, Sunday comes first and is ISO weekday 7", async () => {
+    device.calendar.firstWeekday = 1;
+    const { notifier } = await openRoute("/settings", { reminders: { enabled: true } });
+    expect(getNames("checkbox")[0]).toBe("Sunday");
+    await pressCheckbox("Sunday");
+    expect(notifier.scheduled).toMatchObject([{ weekday: 1 }, { weekday: 7 }]);
+  });
+
+  test("a new time replaces the notification of each weekday", async () => {
+    const { notifier } = await openRoute("/settings", TWO_REMINDERS);
+    await pressButton("Time. 09:00");
+    await pressButton("One hour later");
+    await pressButton("Five minutes earlier");
+    expect(notifier.scheduled).toMatchObject([{ time: "09:55" }, { time: "09:55" }]);
+  });
+
+  test("a 12-hour device gets AM and PM", async () => {
+    device.calendar.uses24hourClock = false;
+    const { notifier } = await openRoute("/settings", { reminders: { enabled: true } });
+    await pressButton("Time. 9:00 AM");
+    await pressRadio("PM");
+    expect(getButton("Time. 9:00 PM")).toBeOnTheScreen();
+    expect(notifier.scheduled).toMatchObject([{ time: "21:00" }]);
+  });
+
+  test("the permission message opens system settings", async () => {
+    const { notifier, linkOpener } = await openRoute("/settings");
+    notifier.permission = "denied";
+    await toggleReminders();
+    await pressButton("Open system settings");
+    expect(linkOpener.settingsOpenCount).toBe(1);
+  });
+
+  test("a permission revoked in the background turns them off without a prompt", async () => {
+    const { notifier } = await openRoute("/settings", TWO_REMINDERS);
+    notifier.permission = "denied";
+    await returnToForeground();
+    expect(getRemindersSwitch()).not.toBeChecked();
+    expect(getAlert(/Notifications are turned off/)).toBeOnTheScreen();
+    expect(notifier.permissionRequestCount).toBe(0);
+  });
+
+  test("a failed second schedule leaves them off, with an error and no notification", async () => {
+    const { notifier } = await openRoute("/settings", { reminders: { weekdays: [1, 7] } });
+    notifier.failSchedule(2);
+    await toggleReminders();
+    expect(getRemindersSwitch()).not.toBeChecked();
+    expect(getAlert(/The reminders couldn’t be scheduled/)).toBeOnTheScreen();
+    expect(notifier.scheduled).toEqual([]);
+  });
+
+  test("a language change translates the notifications and their channel", async () => {
+    const { notifier } = await openRoute("/settings", { reminders: { enabled: true } });
+    await pressRadio("Italiano");
+    expect(notifier.scheduled).toMatchObject([{ text: "È ora di un momento per te" }]);
+    expect(notifier.channelName).toBe("Promemoria");
+  });
+
+  test.each([
+    ["a launch", relaunchApp],
+    ["a return from another time zone", returnFromAnotherTimeZone],
+  ])("%s replaces the notifications, leaving one per weekday", async (_, triggerReschedule) => {
+    const services = await openRoute("/", TWO_REMINDERS);
+    const [previousNotification] = services.notifier.scheduled;
+    await triggerReschedule(services);
+    expect(services.notifier.scheduled).toMatchObject([{ weekday: 1 }, { weekday: 7 }]);
+    expect(services.notifier.scheduled).not.toContain(previousNotification);
+  });
+});

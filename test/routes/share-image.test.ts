@@ -1,0 +1,85 @@
+import { createFullSession } from "../../dev/samples/sample-sessions";
+import { pressButton, pressControl, pressRadio } from "../support/actions";
+import { TODAY } from "../support/fixtures";
+import { openDraft, openRoute, openSession, relaunchApp } from "../support/launch-app";
+import { getAlert, getNames, getTexts, PHASE_NAMES, withinImage } from "../support/queries";
+
+const COUPLE = ["Marta", "Luca"];
+const NOTES_SWITCH = "Include notes and description";
+const PRIVATE_TEXTS = {
+  description: "Two deadlines",
+  choices: {
+    4: [[{ cardId: "emotion-fear", note: "Of failing" }], [{ cardId: "emotion-anger", note: "At myself" }]],
+  },
+};
+
+test("the image has the app's name, the date, the title, seven phases and no buttons", async () => {
+  await openSession("share", { localDate: "2027-01-08" });
+  for (const text of ["Sentiero", "8 January 2027", "Too much at once"])
+    expect(withinImage().getByText(text)).toBeOnTheScreen();
+  expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+  expect(withinImage().queryAllByRole("button")).toEqual([]);
+});
+
+test("an unsaved board is shared as one PNG, and the capture is released", async () => {
+  const { fileSharer, imageCapturer } = await openDraft("board");
+  await pressButton("Share image");
+  await pressButton("Share");
+  expect(imageCapturer.captures).toEqual([{ uri: fileSharer.sharedFiles[0]!.content, isReleased: true }]);
+  expect(fileSharer.sharedFiles).toMatchObject([{ type: "png", fileName: `sentiero-${TODAY}.png` }]);
+});
+
+test("notes and description are left out until the switch adds them", async () => {
+  await openSession("share", PRIVATE_TEXTS);
+  expect(withinImage().queryAllByText(/Two deadlines|Of failing/)).toEqual([]);
+  await pressControl("switch", NOTES_SWITCH);
+  expect(withinImage().getAllByText(/Two deadlines|Of failing/)).toHaveLength(2);
+});
+
+test("the image of everyone has no notes and no switch to add them", async () => {
+  await openSession("share", { names: COUPLE, ...PRIVATE_TEXTS });
+  expect(getTexts(withinImage().getAllByText(/^(Fear|Anger|Of failing|At myself)$/))).toEqual([
+    "Fear",
+    "Anger",
+  ]);
+  expect(getNames("switch")).toEqual([]);
+});
+
+test("one person's image has nothing of the others", async () => {
+  await openSession("share", { names: COUPLE, ...PRIVATE_TEXTS });
+  await pressRadio("Luca");
+  await pressControl("switch", NOTES_SWITCH);
+  expect(withinImage().getByText("At myself")).toBeOnTheScreen();
+  expect(withinImage().queryAllByText(/Marta|Fear|Of failing/)).toEqual([]);
+});
+
+test("choosing another person turns the notes off again", async () => {
+  await openSession("share", { names: COUPLE, ...PRIVATE_TEXTS });
+  await pressRadio("Luca");
+  await pressControl("switch", NOTES_SWITCH);
+  await pressRadio("Marta");
+  expect(withinImage().queryByText("Of failing")).toBeNull();
+});
+
+test("a failed capture says so", async () => {
+  const { imageCapturer } = await openSession("share");
+  imageCapturer.shouldFailCapture = true;
+  await pressButton("Share");
+  expect(getAlert(/The image couldn’t be shared/)).toBeOnTheScreen();
+});
+
+test("a shared file stays cached until the next launch", async () => {
+  const services = await openSession("share");
+  await pressButton("Share");
+  expect(services.fileSharer.cachedFiles.size).toBe(1);
+  await relaunchApp(services);
+  expect(services.fileSharer.cachedFiles.size).toBe(0);
+});
+
+test("the largest board is shared with all seven phases", async () => {
+  const session = createFullSession({ seed: 1, completedAt: new Date(`${TODAY}T08:00`), language: "en" });
+  const { fileSharer } = await openRoute(`/share/${session.id}`, { sessions: [session] });
+  await pressButton("Share");
+  expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+  expect(fileSharer.sharedFiles).toMatchObject([{ type: "png" }]);
+});
