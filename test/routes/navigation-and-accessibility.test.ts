@@ -1,7 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { impactAsync } from "expo-haptics";
 import { screen, within } from "expo-router/testing-library";
 import { AccessibilityInfo, ScrollView } from "react-native";
+
+import { ScreenList } from "@/components/screen/screen-list";
 
 import { createFakeServices } from "../fakes/create-fake-services";
 import {
@@ -199,7 +200,7 @@ test.each([
 describe("font scale 2 at 320 points", () => {
   test("a card step has one column", async () => {
     await openDraft(2, {}, LARGE_TEXT_PHONE);
-    expect(screen.UNSAFE_getByType(FlashList).props.numColumns).toBe(1);
+    expect(screen.UNSAFE_getByType(ScreenList).props.columnCount).toBe(1);
   });
 
   test.each([1, 2, "board"] as const)(
