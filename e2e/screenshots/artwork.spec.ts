@@ -3,11 +3,12 @@ import path from "node:path";
 
 import { DECKS } from "@/domain/steps";
 
+import { isSceneSelected } from "../scenes";
 import { SAMPLE_IDS } from "../scenes/scene";
-import { openWholeDeck } from "../support/decks";
+import { showWholeDeck, TALL_VIEWPORT_HEIGHT } from "../support/decks";
 import { LOCALES } from "../support/devices";
 import { test } from "../support/fixtures";
-import { getOutputPath, isSceneSelected, SELECTED_LANGUAGES } from "./filters";
+import { getOutputPath, SELECTED_LANGUAGES } from "./filters";
 
 /** The grid has its maximum column count at this width. */
 const DECK_SHEET_WIDTH = 1240;
@@ -20,11 +21,15 @@ const SHARED_IMAGES = [
 
 for (const language of SELECTED_LANGUAGES) {
   test.describe(`decks-${language}`, () => {
-    test.use({ locale: LOCALES[language] });
+    test.use({
+      locale: LOCALES[language],
+      viewport: { width: DECK_SHEET_WIDTH, height: TALL_VIEWPORT_HEIGHT },
+    });
 
     for (const deck of DECKS.filter((name) => isSceneSelected(`deck-${name}`))) {
       test(`deck-${deck}`, async ({ app, page }) => {
-        await openWholeDeck(app, deck, DECK_SHEET_WIDTH);
+        await app.launch({ sample: "empty", path: "/cards" });
+        await showWholeDeck(app, deck);
         const gridBottom = await app
           .getCards("button")
           .evaluateAll((tiles) => Math.max(...tiles.map((tile) => tile.getBoundingClientRect().bottom)));

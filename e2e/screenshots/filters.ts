@@ -8,10 +8,6 @@ import { VIEWPORT_NAMES } from "../support/devices";
 export const SELECTED_VIEWPORT_NAMES = VIEWPORT_NAMES.filter((name) => name.match(process.env.SIZES ?? ""));
 export const SELECTED_LANGUAGES = LANGUAGES.filter((language) => language.match(process.env.LANGUAGES ?? ""));
 
-export function isSceneSelected(sceneName: string): boolean {
-  return new RegExp(process.env.SCENES ?? "").test(sceneName);
-}
-
 export function getOutputPath(directoryName: string, fileName: string): string {
   return path.join(__dirname, "../../screenshots", directoryName, `${fileName}.png`);
 }

@@ -1,14 +1,14 @@
-import { SCENES } from "../scenes";
+import { SELECTED_SCENE_GROUPS } from "../scenes";
 import { openScene, type Scene } from "../scenes/scene";
 import type { AppDriver } from "../support/app-driver";
 import { LOCALES, VIEWPORTS } from "../support/devices";
 import { test } from "../support/fixtures";
 import { calculateSheetGrid, type Capture, writeContactSheet } from "./contact-sheet";
-import { getOutputPath, isSceneSelected, SELECTED_LANGUAGES, SELECTED_VIEWPORT_NAMES } from "./filters";
+import { getOutputPath, SELECTED_LANGUAGES, SELECTED_VIEWPORT_NAMES } from "./filters";
 
-const selectedScenes = SCENES.filter(({ name }) => isSceneSelected(name));
+const selectedScenes = SELECTED_SCENE_GROUPS.flatMap(({ scenes }) => scenes);
 /** A run over some of the scenes keeps the sheets of the last complete run. */
-const isFiltered = selectedScenes.length < SCENES.length;
+const isFiltered = process.env.SCENES !== undefined;
 
 for (const language of SELECTED_LANGUAGES) {
   for (const viewportName of SELECTED_VIEWPORT_NAMES) {

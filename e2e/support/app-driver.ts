@@ -87,6 +87,8 @@ export class AppDriver {
     await expect(button).toBeEnabled();
     await this.waitUntilIdle(DOUBLE_TAP_INTERVAL_MS);
     await button.tap();
+    // The previous step stays in the document while it fades out.
+    await this.waitUntilIdle();
   }
 
   async openTab(tab: "home" | "cards" | "history" | "settings"): Promise<void> {
@@ -124,7 +126,8 @@ export class AppDriver {
       observer.observe(document.body, {
         subtree: true,
         childList: true,
-        attributes: true,
+        // Unless motion is reduced, the orb changes its style on every frame.
+        attributes: matchMedia("(prefers-reduced-motion: reduce)").matches,
         characterData: true,
       });
       while (hasChanged) {

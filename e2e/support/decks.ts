@@ -13,13 +13,12 @@ const CARD_COUNTS: Record<Deck, number> = {
   resource: 36,
   phrase: 36,
 };
-const TALL_VIEWPORT_HEIGHT = 9000;
+/** In a viewport of this height the virtualized grid renders every card of a deck. */
+export const TALL_VIEWPORT_HEIGHT = 9000;
 
-/** Opens `deck` in the Cards tab, in a viewport so tall that the virtualized grid renders every card. */
-export async function openWholeDeck(app: AppDriver, deck: Deck, width: number): Promise<void> {
-  await app.page.setViewportSize({ width, height: TALL_VIEWPORT_HEIGHT });
-  await app.launch({ sample: "empty", path: "/cards" });
+/** Selects `deck` in the Cards tab and waits until all its cards are rendered. */
+export async function showWholeDeck(app: AppDriver, deck: Deck): Promise<void> {
   await app.getControl("radio", `decks.${deck}`).tap();
-  await expect(app.getCards("button")).toHaveCount(CARD_COUNTS[deck]);
   await app.waitUntilIdle();
+  await expect(app.getCards("button")).toHaveCount(CARD_COUNTS[deck]);
 }
