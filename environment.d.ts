@@ -2,3 +2,8 @@
 /// <reference types="nativewind/types" />
 
 declare module "moment/locale/*";
+
+declare module "*.ttf" {
+  const assetId: number;
+  export default assetId;
+}

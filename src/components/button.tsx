@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator, View } from "react-native";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { colors } from "@/design-system/tokens";
 
@@ -41,21 +41,20 @@ export function Button({
   onPress,
 }: ButtonProps): ReactElement {
   const { className, color } = APPEARANCES[isDisabled ? "disabled" : variant];
+  // The hidden label keeps the button at its size while the spinner shows.
+  const contentColor = isBusy ? colors.transparent : color;
   return (
     <Touchable label={accessibleName} radius={RADIUS} isDisabled={isDisabled || isBusy} onPress={onPress}>
       <View
         className={`min-h-14 flex-row items-center justify-center gap-2 border px-4 py-2 ${className}`}
         style={{ borderRadius: RADIUS }}
       >
-        {isBusy ? (
-          <ActivityIndicator color={color} aria-hidden />
-        ) : (
-          icon && <Icon name={icon} color={color} />
-        )}
-        <AppText variant="button" className="shrink text-center" style={{ color }}>
+        {icon && <Icon name={icon} color={contentColor} />}
+        <AppText variant="button" className="shrink text-center" style={{ color: contentColor }}>
           {label}
         </AppText>
-        {trailingIcon && <Icon name={trailingIcon} color={color} />}
+        {trailingIcon && <Icon name={trailingIcon} color={contentColor} />}
+        {isBusy && <ActivityIndicator color={color} style={StyleSheet.absoluteFill} aria-hidden />}
       </View>
     </Touchable>
   );

@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { colors } from "@/design-system/tokens";
-
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import type { IconName } from "./icon";
+import { RowIcon } from "./row-icon";
 
 interface InfoRowProps {
   icon: IconName;
@@ -15,7 +14,7 @@ interface InfoRowProps {
 export function InfoRow({ icon, title, body }: InfoRowProps): ReactElement {
   return (
     <View className="flex-row gap-3">
-      <Icon name={icon} size={22} color={colors.primary} />
+      <RowIcon name={icon} />
       <View className="flex-1 gap-0.5">
         {title !== undefined && <AppText variant="bodyStrong">{title}</AppText>}
         {body !== undefined && (

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import { radii } from "@/design-system/tokens";
+
 import { AppText } from "./app-text";
 import type { OptionGroupProps } from "./chip-group";
 import { Touchable } from "./touchable";
@@ -21,6 +23,7 @@ export function SegmentedControl<Value extends string>({
         const isChecked = option.value === value;
         return (
           <Touchable
+            radius={radii.panel}
             key={option.value}
             role="radio"
             label={option.label}

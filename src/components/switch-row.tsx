@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { colors, radii } from "@/design-system/tokens";
+import { radii } from "@/design-system/tokens";
 
 import { AppText } from "./app-text";
-import { Icon, type IconName } from "./icon";
+import type { IconName } from "./icon";
+import { RowIcon } from "./row-icon";
 import { Touchable } from "./touchable";
 
 interface SwitchRowProps {
@@ -25,7 +26,7 @@ export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps): Reac
       onPress={() => onChange(!isOn)}
     >
       <View className="min-h-14 flex-row items-center gap-3 px-3 py-2">
-        <Icon name={icon} size={22} color={colors.primary} />
+        <RowIcon name={icon} />
         <AppText variant="bodyStrong" className="flex-1" maxFontSizeMultiplier={1.6}>
           {label}
         </AppText>

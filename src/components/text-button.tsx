@@ -15,7 +15,12 @@ interface TextButtonProps {
 
 export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElement {
   return (
-    <Touchable label={label} radius={radii.field} style={{ flexShrink: 1 }} onPress={onPress}>
+    <Touchable
+      label={label}
+      radius={radii.field}
+      style={{ flexShrink: 1, maxWidth: "100%" }}
+      onPress={onPress}
+    >
       <View className="min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 px-1.5">
         {icon && <Icon name={icon} size={18} color={colors.primary} />}
         <AppText

@@ -24,13 +24,13 @@ export function canGoBack(draft: Draft): boolean {
 }
 
 /** Leaving the participant list resumes at the first incomplete turn; any other screen leads to its successor. */
-export function goForward(draft: Draft): Draft {
+export function moveToNextPosition(draft: Draft): Draft {
   if (!canGoForward(draft)) return draft;
   if (draft.screen === "participants") return moveToPosition(removeUnusedParticipants(draft), Infinity);
   return moveToPosition(draft, getPositionIndex(draft) + 1);
 }
 
-export function goBack(draft: Draft): Draft {
+export function moveToPreviousPosition(draft: Draft): Draft {
   return canGoBack(draft) ? moveToPosition(draft, getPositionIndex(draft) - 1) : draft;
 }
 

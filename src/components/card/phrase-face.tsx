@@ -3,6 +3,7 @@ import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { AppText } from "@/components/app-text";
+import { useLayout } from "@/design-system/layout";
 import { colors } from "@/design-system/tokens";
 
 import { getArtwork } from "./card-appearance";
@@ -24,6 +25,7 @@ export const PhraseFace = memo(function PhraseFace({
   description,
   isCompact = false,
 }: PhraseFaceProps): ReactElement {
+  const { isLargeText } = useLayout();
   const { hue, order } = getArtwork(cardId);
   const starsPath = getStarPath(17, 15, 7 + (order % 3)) + getStarPath(30 + (order % 4) * 4, 8, 3.5);
   const stars = (
@@ -33,7 +35,7 @@ export const PhraseFace = memo(function PhraseFace({
   );
   return (
     <View
-      className={`min-h-24 grow justify-center gap-1 overflow-hidden rounded-field ${isCompact ? "px-2 py-6" : "px-9 py-5"}`}
+      className={`min-h-24 grow justify-center gap-1 overflow-hidden rounded-field ${isCompact ? "px-2 py-6" : isLargeText ? "px-3 py-8" : "px-9 py-5"}`}
     >
       <GradientFill hue={hue} />
       <View className="absolute left-0 top-0">{stars}</View>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { IconButton } from "@/components/icon-button";
 import { useNavigateBack } from "@/components/use-navigate-back";
+import { useLayout } from "@/design-system/layout";
 import { useTranslator } from "@/i18n/use-translator";
 
 import { ContentColumn } from "./content-column";
@@ -17,16 +18,24 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslator();
+  const { isLargeText } = useLayout();
   const navigateBack = useNavigateBack();
   return (
-    <ContentColumn width="wide" className="flex-row items-center gap-x-2 py-2">
+    <ContentColumn
+      width="wide"
+      className={`flex-row gap-x-2 py-2 ${isLargeText && children ? "items-start" : "items-center"}`}
+    >
       <IconButton label={t("common.back")} icon="chevron-back" onPress={onBack ?? navigateBack} />
       {title !== undefined && (
         <AppText role="heading" variant="bodyStrong" className="shrink">
           {title}
         </AppText>
       )}
-      <View className="flex-1 flex-row items-center justify-end gap-1.5">{children}</View>
+      <View
+        className={`flex-1 flex-row items-center justify-end gap-x-1.5 ${isLargeText ? "flex-wrap-reverse" : ""}`}
+      >
+        {children}
+      </View>
     </ContentColumn>
   );
 }

@@ -89,7 +89,7 @@ export function WeekChart({ sessions }: { sessions: CompletedSession[] }): React
             }}
           />
         </View>
-        <View className="flex-row flex-wrap justify-between px-4">
+        <View className="flex-row flex-wrap justify-between gap-x-3 px-4">
           <AppText variant="small" tone="secondary">
             {dates[0]}
           </AppText>

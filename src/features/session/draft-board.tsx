@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { Button } from "@/components/button";
 import { ButtonRow } from "@/components/button-row";
@@ -46,8 +47,10 @@ export function DraftBoard({ navigation, onSaved }: DraftBoardProps): ReactEleme
         header={
           <ScreenHeader onBack={navigation.goBack}>
             <HelpLink />
-            <ShareButton sessionId={session.id} />
-            <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
+            <View className="flex-row gap-1.5">
+              <ShareButton sessionId={session.id} />
+              <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
+            </View>
           </ScreenHeader>
         }
       >

@@ -12,24 +12,26 @@ import { TextButton } from "@/components/text-button";
 import { Touchable } from "@/components/touchable";
 import { useLayout } from "@/design-system/layout";
 import { radii } from "@/design-system/tokens";
-import { getCurrentSelections } from "@/domain/selections";
-import { MAX_SELECTION_COUNT, type Selection } from "@/domain/session";
+import { getCurrentSelections, getSelectionLimit } from "@/domain/selections";
+import type { Selection } from "@/domain/session";
+import { type Step, STEP_BY_DECK } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
 
 interface SelectionBarProps {
-  isPhraseStep: boolean;
+  step: Step;
   onRemove: (selection: Selection) => void;
 }
 
-export function SelectionBar({ isPhraseStep, onRemove }: SelectionBarProps): ReactElement {
+export function SelectionBar({ step, onRemove }: SelectionBarProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const { isCompact } = useLayout();
   const selections = useDraft(useShallow(getCurrentSelections)) ?? [];
   const [firstSelection] = selections;
-  const maxCount = isPhraseStep ? 1 : MAX_SELECTION_COUNT;
+  const maxCount = getSelectionLimit(step);
+  const isPhraseStep = step === STEP_BY_DECK.phrase;
   const notesIcon = selections.every(({ note }) => isBlank(note)) ? "create-outline" : "create";
   const openNotes = (): void => router.navigate("/session/notes");
 

@@ -5,7 +5,7 @@ import { AppText } from "@/components/app-text";
 import { Icon, type IconName } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
 import { useLayout } from "@/design-system/layout";
-import { colors } from "@/design-system/tokens";
+import { colors, radii } from "@/design-system/tokens";
 
 interface SlimButtonProps {
   label: string;
@@ -21,6 +21,7 @@ export function SlimButton({ label, icon, role, isActive, onPress }: SlimButtonP
   const { isTablet } = useLayout();
   return (
     <Touchable
+      radius={radii.panel}
       label={label}
       role={role}
       aria-checked={role === "button" ? undefined : isActive}

@@ -8,7 +8,7 @@ import { ScreenFooter } from "@/components/screen/screen-footer";
 import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { useLayout } from "@/design-system/layout";
 import type { Selection } from "@/domain/session";
-import { type Step, STEP_BY_DECK } from "@/domain/steps";
+import type { Step } from "@/domain/steps";
 import { canGoForward } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
@@ -35,7 +35,7 @@ export function StepFooter({ step, notice, forwardAction, onRemove }: StepFooter
       <View className={isOneRow ? "flex-row items-center justify-between gap-6" : "gap-2"}>
         {hasSelectionBar && (
           <View className={isOneRow ? "max-w-[400px] flex-1 pt-1" : ""}>
-            <SelectionBar isPhraseStep={step === STEP_BY_DECK.phrase} onRemove={onRemove} />
+            <SelectionBar step={step} onRemove={onRemove} />
           </View>
         )}
         <View className={isOneRow ? "min-w-[280px]" : ""}>

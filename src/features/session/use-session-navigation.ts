@@ -5,7 +5,7 @@ import { BackHandler, Keyboard } from "react-native";
 import { triggerHaptic } from "@/design-system/haptics";
 import { isDraftEmpty } from "@/domain/draft";
 import type { CompletedSession } from "@/domain/session";
-import { canGoBack, getPositionKey, goBack, goForward } from "@/domain/turns";
+import { canGoBack, getPositionKey, moveToNextPosition, moveToPreviousPosition } from "@/domain/turns";
 import { useDraft, useStores } from "@/store/stores-provider";
 
 /** The main button keeps its position from screen to screen, so the second tap of a double tap would hit the next one. */
@@ -37,13 +37,13 @@ export function useSessionNavigation(savedSession: CompletedSession | undefined)
     }
     function goToPreviousScreen(): void {
       const { value } = draft.getState();
-      if (value !== null && canGoBack(value)) draft.update(goBack);
+      if (value !== null && canGoBack(value)) draft.update(moveToPreviousPosition);
       else if (value !== null && isDraftEmpty(value)) void draft.discard();
       else exitSession();
     }
     function goToNextScreen(): void {
       triggerHaptic();
-      draft.update(goForward);
+      draft.update(moveToNextPosition);
     }
     return {
       exitSession,

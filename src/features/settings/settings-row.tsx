@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Icon, type IconName } from "@/components/icon";
+import { RowIcon } from "@/components/row-icon";
 import { Touchable } from "@/components/touchable";
 import { colors, radii } from "@/design-system/tokens";
 
@@ -37,7 +38,7 @@ export function SettingsRow({
       onPress={onPress}
     >
       <View className="min-h-14 flex-row items-center gap-3 p-3">
-        <Icon name={icon} size={22} color={isDestructive ? colors.danger : colors.primary} />
+        <RowIcon name={icon} color={isDestructive ? colors.danger : colors.primary} />
         <View className="flex-1 gap-0.5">
           <View className="flex-row flex-wrap justify-between gap-x-2">
             <AppText variant="bodyStrong" tone={isDestructive ? "danger" : "default"} className="shrink">

@@ -8,7 +8,7 @@ import {
 import { type Draft, filterByParticipant, omitNotesAndDescription, type Session } from "@/domain/session";
 import { findSharedCards } from "@/domain/shared-cards";
 import type { CardStep } from "@/domain/steps";
-import { canGoForward, goForward } from "@/domain/turns";
+import { canGoForward, moveToNextPosition } from "@/domain/turns";
 
 import {
   buildDraft,
@@ -47,7 +47,7 @@ describe("steps 2 to 6", () => {
   });
 
   test("each participant selects independently", () => {
-    const secondTurn = goForward(toggleCards(buildDraft(2, ["Ana", "Luca"]), ...FIVE_CARD_IDS));
+    const secondTurn = moveToNextPosition(toggleCards(buildDraft(2, ["Ana", "Luca"]), ...FIVE_CARD_IDS));
     const draft = toggleCards(secondTurn, "feeling-a");
     expect(getCardIds(draft)).toEqual(["feeling-a"]);
     expect(draft.selections).toHaveLength(6);

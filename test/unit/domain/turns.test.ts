@@ -12,8 +12,8 @@ import {
   canGoForward,
   clampPosition,
   getCurrentParticipantIndex,
-  goBack,
-  goForward,
+  moveToPreviousPosition,
+  moveToNextPosition,
 } from "@/domain/turns";
 
 import {
@@ -37,7 +37,7 @@ function getNames(draft: Draft) {
 }
 
 function returnToParticipants(draft: Draft): Draft {
-  return canGoBack(draft) ? returnToParticipants(goBack(draft)) : draft;
+  return canGoBack(draft) ? returnToParticipants(moveToPreviousPosition(draft)) : draft;
 }
 
 describe("a new draft", () => {
@@ -84,7 +84,7 @@ describe("going forward", () => {
     ["the board", buildDraft("board")],
   ])("is refused with %s", (_, draft) => {
     expect(canGoForward(draft)).toBe(false);
-    expect(goForward(draft)).toBe(draft);
+    expect(moveToNextPosition(draft)).toBe(draft);
   });
 
   test("leads to the next participant", () => {
@@ -101,11 +101,13 @@ describe("going forward", () => {
   });
 
   test("after Back visits the completed turns one by one", () => {
-    expect(goForward(goBack(goBack(buildDraft(5)))).currentStep).toBe(4);
+    expect(
+      moveToNextPosition(moveToPreviousPosition(moveToPreviousPosition(buildDraft(5)))).currentStep,
+    ).toBe(4);
   });
 
   test("drops the unused rows of the participant list", () => {
-    expect(getNames(goForward(buildNewDraft(["Ana", "", "Luca"])))).toEqual(COUPLE);
+    expect(getNames(moveToNextPosition(buildNewDraft(["Ana", "", "Luca"])))).toEqual(COUPLE);
   });
 
   test("is refused while a participant with selections has no name", () => {
@@ -115,7 +117,7 @@ describe("going forward", () => {
 
   test("resumes at the first turn of a participant who joined late", () => {
     const draft = addParticipant(returnToParticipants(buildDraft(5, COUPLE)), "late");
-    expect(getTurn(goForward(renameParticipant(draft, "late", "Sam")))).toEqual({
+    expect(getTurn(moveToNextPosition(renameParticipant(draft, "late", "Sam")))).toEqual({
       step: 2,
       participantIndex: 2,
     });
@@ -124,20 +126,23 @@ describe("going forward", () => {
 
 describe("going back", () => {
   test("leads to the previous participant", () => {
-    expect(getTurn(goBack(completeScreen(buildDraft(3, TRIO))))).toEqual({ step: 3, participantIndex: 0 });
+    expect(getTurn(moveToPreviousPosition(completeScreen(buildDraft(3, TRIO))))).toEqual({
+      step: 3,
+      participantIndex: 0,
+    });
   });
 
   test("leads from the first participant to the last one of the previous step", () => {
-    expect(getTurn(goBack(buildDraft(3, TRIO)))).toEqual({ step: 2, participantIndex: 2 });
+    expect(getTurn(moveToPreviousPosition(buildDraft(3, TRIO)))).toEqual({ step: 2, participantIndex: 2 });
   });
 
   test("leads from a collective situation to the participant list", () => {
-    expect(goBack(buildDraft(1, COUPLE)).screen).toBe("participants");
+    expect(moveToPreviousPosition(buildDraft(1, COUPLE)).screen).toBe("participants");
   });
 
   test("keeps the selections", () => {
     const draft = toggleCards(buildDraft(3), "sensation-a");
-    expect(goBack(draft).selections).toEqual(draft.selections);
+    expect(moveToPreviousPosition(draft).selections).toEqual(draft.selections);
   });
 
   test("is refused on the first screen", () => {
@@ -153,7 +158,7 @@ describe("clampPosition", () => {
   });
 
   test("keeps a position before the first incomplete turn", () => {
-    const draft = goBack(buildDraft(5, COUPLE));
+    const draft = moveToPreviousPosition(buildDraft(5, COUPLE));
     expect(clampPosition(draft)).toEqual(draft);
   });
 

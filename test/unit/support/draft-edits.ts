@@ -4,7 +4,7 @@ import { addParticipant, moveParticipant, removeParticipant, renameParticipant }
 import { getCurrentSelections, setCustomPhrase, setNote } from "@/domain/selections";
 import type { Draft } from "@/domain/session";
 import { type CardStep, DECK_BY_STEP } from "@/domain/steps";
-import { goBack, goForward } from "@/domain/turns";
+import { moveToPreviousPosition, moveToNextPosition } from "@/domain/turns";
 
 import { completeAllScreens, completeScreen, createIdentity, createTestId, toggleCards } from "./sessions";
 
@@ -43,18 +43,24 @@ const PHRASE_EDITS: Edit[] = [
 
 function getScreenEdits({ screen, currentStep }: Draft): Edit[] {
   if (screen === "participants") return PARTICIPANT_EDITS;
-  if (screen === "board") return [goBack];
+  if (screen === "board") return [moveToPreviousPosition];
   if (currentStep === 1) return SITUATION_EDITS;
   return currentStep === 7 ? PHRASE_EDITS : CARD_EDITS;
 }
 
-const NAVIGATIONS = { goForward, goBack, completeScreen, completeAllScreens };
+const NAVIGATIONS = { moveToNextPosition, moveToPreviousPosition, completeScreen, completeAllScreens };
 
 export type DraftEdit = keyof typeof NAVIGATIONS | (EditInput & { editIndex: number });
 
 /** One thing that a user does inside a session: a navigation, or an edit that the current screen offers. */
 export const draftEditArbitrary: fc.Arbitrary<DraftEdit> = fc.oneof(
-  fc.constantFrom<DraftEdit>("goForward", "goBack", "completeScreen", "completeScreen", "completeAllScreens"),
+  fc.constantFrom<DraftEdit>(
+    "moveToNextPosition",
+    "moveToPreviousPosition",
+    "completeScreen",
+    "completeScreen",
+    "completeAllScreens",
+  ),
   fc.record({
     editIndex: fc.nat(11),
     index: fc.nat(CARD_SLUGS.length - 1),

@@ -3,7 +3,7 @@ import { addParticipant, renameParticipant } from "@/domain/participants";
 import { toggleSelection } from "@/domain/selections";
 import { completeDraft, type CompletedSession, type Draft } from "@/domain/session";
 import { DECK_BY_STEP } from "@/domain/steps";
-import { canGoForward, goForward } from "@/domain/turns";
+import { canGoForward, moveToNextPosition } from "@/domain/turns";
 
 export const TIMESTAMP = "2027-01-08T20:15:00.000Z";
 
@@ -39,13 +39,13 @@ export function buildDraft(step: number | "board", names?: string[]): Draft {
 
 /** Fills in what the current screen lacks and goes forward. */
 export function completeScreen(draft: Draft): Draft {
-  if (draft.screen === "board" || canGoForward(draft)) return goForward(draft);
+  if (draft.screen === "board" || canGoForward(draft)) return moveToNextPosition(draft);
   if (draft.screen === "participants") {
     const participants = draft.participants.map((participant) => ({ ...participant, name: "Ana" }));
-    return goForward({ ...draft, participants });
+    return moveToNextPosition({ ...draft, participants });
   }
-  if (draft.currentStep === 1) return goForward({ ...draft, title: "A hard week" });
-  return goForward(toggleCards(draft, `${DECK_BY_STEP[draft.currentStep]}-default`));
+  if (draft.currentStep === 1) return moveToNextPosition({ ...draft, title: "A hard week" });
+  return moveToNextPosition(toggleCards(draft, `${DECK_BY_STEP[draft.currentStep]}-default`));
 }
 
 export function completeAllScreens(draft: Draft): Draft {
