@@ -3,7 +3,7 @@ const UNTRANSPILED_PACKAGES = [
   "@react-native[^/]*",
   "expo[^/]*",
   "@expo[^/]*",
-  "@shopify/flash-list",
+
   "nativewind",
   "phosphor-react-native",
   "standard-navigation",

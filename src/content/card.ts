@@ -7,8 +7,11 @@ import type { Deck } from "@/domain/steps";
 export interface CardDefinition {
   /** `<deck>-<english-slug>`. Stored sessions refer to it, so it never changes. */
   id: string;
-  /** Absent on phrase cards, whose label is the artwork. */
-  glyph?: Icon;
+  /**
+   * Absent on phrase cards, whose label is the artwork. With inline requires, a function defers evaluating
+   * the glyph's module until the card is drawn.
+   */
+  getGlyph?: () => Icon;
   label: LocalizedText;
   description: LocalizedText;
   /** Space-separated search terms that the label and the description do not contain. */

@@ -72,9 +72,7 @@ describe("Home", () => {
 });
 
 describe("History", () => {
-  beforeEach(() => {
-    device.listRowHeight = 80;
-  });
+  beforeEach(() => {});
 
   test("sessions are newest first under their month, with date and mode", async () => {
     await openRoute("/history", { sessions: SESSIONS, draft: createDraft("board") });

@@ -3,8 +3,6 @@ const DEFAULT_DEVICE = {
   /** expo-localization counts weekdays from 1 = Sunday. */
   calendar: { firstWeekday: 2, uses24hourClock: true, timeZone: "Europe/London" },
   isMotionReduced: false,
-  /** Jest has no layout. At this height a list mounts four rows, which is eight card tiles on a phone. */
-  listRowHeight: 400,
 };
 
 /** The system settings that the library mocks report. A test changes them before it launches the app. */

@@ -19,14 +19,6 @@ jest.mock("react-native-reanimated/mock", () => ({
   useReducedMotion: () => mockDevice.isMotionReduced,
 }));
 
-// Without sizes a list mounts no cells.
-jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
-  ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
-  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
-  measureItemLayout: () => ({ x: 0, y: 0, width: 200, height: mockDevice.listRowHeight }),
-}));
-
 // React's development build captures a stack trace per element, which at Jest's limit of 100 frames is slow.
 Error.stackTraceLimit = 10;
 

@@ -17,7 +17,7 @@ export function getArtwork(cardId: string | undefined): Artwork {
   if (card === undefined) return MISSING_CARD_ARTWORK;
   return {
     hue: card.group?.hue ?? "sand",
-    glyph: card.glyph ?? QuotesIcon,
+    glyph: card.getGlyph?.() ?? QuotesIcon,
     deck: card.deck,
     order: card.order,
   };

@@ -8,6 +8,8 @@ import { useLayout } from "@/design-system/layout";
 import { isBlank } from "@/domain/text";
 import { useTranslator } from "@/i18n/use-translator";
 
+const MIN_ROW_HEIGHT = 165;
+
 interface CardGridProps {
   cards: Card[];
   header: ReactElement;
@@ -27,8 +29,7 @@ export function CardGrid({ cards, header, query, renderCard, onClearQuery }: Car
     <ScreenList
       items={cards}
       columnCount={hasOnlyPhrases ? phraseColumnCount : cardColumnCount}
-      getKey={getCardId}
-      getType={getTileType}
+      minRowHeight={MIN_ROW_HEIGHT}
       getSpan={getSpan}
       renderItem={renderCard}
       header={header}
@@ -49,12 +50,4 @@ export function CardGrid({ cards, header, query, renderCard, onClearQuery }: Car
 
 function isPhrase(card: Card): boolean {
   return card.deck === "phrase";
-}
-
-function getCardId(card: Card): string {
-  return card.id;
-}
-
-function getTileType(card: Card): string {
-  return isPhrase(card) ? "phrase" : "artwork";
 }

@@ -1,12 +1,10 @@
-export type Row<Item> = [Item, ...Item[]];
-
 /** Fills rows of `columnCount` columns in order. An item that does not fit in the current row starts the next. */
 export function packRows<Item>(
   items: Item[],
   columnCount: number,
   getSpan: (item: Item) => number,
-): Row<Item>[] {
-  const rows: Row<Item>[] = [];
+): Item[][] {
+  const rows: Item[][] = [];
   let freeColumnCount = 0;
   for (const item of items) {
     const span = getSpan(item);

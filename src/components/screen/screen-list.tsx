@@ -1,23 +1,22 @@
-import { FlashList, type ListRenderItem } from "@shopify/flash-list";
 import { type ReactElement, useCallback, useMemo } from "react";
-import { View } from "react-native";
+import { FlatList, type ListRenderItem, useWindowDimensions, View } from "react-native";
 
 import { CONTENT_WIDTHS, getColumnWidth } from "@/design-system/layout";
 import { GRID_GAP, SCREEN_PADDING } from "@/design-system/tokens";
 
-import { packRows, type Row } from "./pack-rows";
+import { packRows } from "./pack-rows";
 import { CONTENT_BOTTOM_PADDING } from "./screen-body";
 
 /** Each cell carries half the gap on every side, so the list's own padding is that much smaller. */
 const CELL_PADDING = GRID_GAP / 2;
 const LIST_PADDING = SCREEN_PADDING - CELL_PADDING;
+const MIN_HEADER_HEIGHT = 200;
 
 interface ScreenListProps<Item> {
   items: Item[];
   columnCount: number;
-  getKey: (item: Item) => string;
-  /** Rows are recycled among those whose first item has the same type. */
-  getType: (item: Item) => string;
+  /** Decides how many rows the first render mounts. */
+  minRowHeight: number;
   /** Keep `getSpan` and `renderItem` referentially stable, or every visible row renders again. */
   getSpan: (item: Item) => number;
   renderItem: (item: Item) => ReactElement;
@@ -25,25 +24,22 @@ interface ScreenListProps<Item> {
   header: ReactElement;
   footer?: ReactElement;
   emptyState?: ReactElement;
-  onEndReached?: () => void;
 }
 
-/** The virtualized counterpart of `ScreenBody`. */
+/** The virtualized counterpart of `ScreenBody`. Rows are keyed by index, so a search reuses the mounted ones. */
 export function ScreenList<Item>({
   items,
   columnCount,
-  getKey,
-  getType,
+  minRowHeight,
   getSpan,
   renderItem,
   header,
   footer,
   emptyState,
-  onEndReached,
 }: ScreenListProps<Item>): ReactElement {
-  // FlashList's own grid keeps stale row heights when its data changes, which makes rows overlap.
+  const { height } = useWindowDimensions();
   const rows = useMemo(() => packRows(items, columnCount, getSpan), [items, columnCount, getSpan]);
-  const renderRow = useCallback<ListRenderItem<Row<Item>>>(
+  const renderRow = useCallback<ListRenderItem<Item[]>>(
     ({ item: row }) => (
       <View className="flex-row">
         {row.map((item, columnIndex) => (
@@ -63,22 +59,28 @@ export function ScreenList<Item>({
       className="w-full flex-1 self-center"
       style={{ maxWidth: CONTENT_WIDTHS.wide + 2 * SCREEN_PADDING }}
     >
-      <FlashList
+      <FlatList
         data={rows}
-        keyExtractor={([firstItem]) => getKey(firstItem)}
-        getItemType={([firstItem]) => getType(firstItem)}
+        keyExtractor={getRowKey}
         renderItem={renderRow}
+        initialNumToRender={Math.ceil((height - MIN_HEADER_HEIGHT) / minRowHeight)}
+        maxToRenderPerBatch={3}
+        windowSize={5}
+        // Clipping would detach the header's search field on Android while it has the focus.
+        removeClippedSubviews={false}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={{ marginHorizontal: -LIST_PADDING }}
         ListFooterComponent={footer}
         ListEmptyComponent={emptyState}
         contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: CONTENT_BOTTOM_PADDING }}
-        maintainVisibleContentPosition={{ disabled: true }}
+
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
-        onEndReached={onEndReached}
-        onEndReachedThreshold={2}
       />
     </View>
   );
+}
+
+function getRowKey(_row: unknown, rowIndex: number): string {
+  return String(rowIndex);
 }

@@ -38,7 +38,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "emotion-fear",
-        glyph: LightningIcon,
+        getGlyph: () => LightningIcon,
         label: { en: "Fear", es: "Miedo", it: "Paura" },
         description: {
           en: "Something I care about feels at risk.",
@@ -53,7 +53,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-helplessness",
-        glyph: LifebuoyIcon,
+        getGlyph: () => LifebuoyIcon,
         label: { en: "Helplessness", es: "Impotencia", it: "Impotenza" },
         description: {
           en: "This matters to me, and it may be out of my hands.",
@@ -68,7 +68,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-dread",
-        glyph: CloudLightningIcon,
+        getGlyph: () => CloudLightningIcon,
         label: { en: "Dread", es: "Angustia", it: "Angoscia" },
         description: {
           en: "I sense something hard ahead and don’t feel ready.",
@@ -83,7 +83,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-jealousy",
-        glyph: EyeIcon,
+        getGlyph: () => EyeIcon,
         label: { en: "Jealousy", es: "Celos", it: "Gelosia" },
         description: {
           en: "I’m afraid of losing my place in someone’s life.",
@@ -110,7 +110,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "emotion-sadness",
-        glyph: CloudRainIcon,
+        getGlyph: () => CloudRainIcon,
         label: { en: "Sadness", es: "Tristeza", it: "Tristezza" },
         description: {
           en: "Something that matters to me is lost or far away.",
@@ -125,7 +125,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-hurt",
-        glyph: HeartBreakIcon,
+        getGlyph: () => HeartBreakIcon,
         label: { en: "Hurt", es: "Dolor", it: "Dolore" },
         description: {
           en: "I needed care, and what happened stung.",
@@ -140,7 +140,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-grief",
-        glyph: HeartHalfIcon,
+        getGlyph: () => HeartHalfIcon,
         label: { en: "Grief", es: "Duelo", it: "Lutto" },
         description: {
           en: "I still love someone or something that is gone.",
@@ -155,7 +155,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-longing",
-        glyph: MoonStarsIcon,
+        getGlyph: () => MoonStarsIcon,
         label: { en: "Longing", es: "Añoranza", it: "Nostalgia" },
         description: {
           en: "I’m drawn to a person, place or time I can’t reach.",
@@ -182,7 +182,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "emotion-anger",
-        glyph: FireIcon,
+        getGlyph: () => FireIcon,
         label: { en: "Anger", es: "Rabia", it: "Rabbia" },
         description: {
           en: "A line that matters to me was crossed.",
@@ -197,7 +197,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-resentment",
-        glyph: CactusIcon,
+        getGlyph: () => CactusIcon,
         label: { en: "Resentment", es: "Rencor", it: "Risentimento" },
         description: {
           en: "I’m still carrying a wrong that was never put right.",
@@ -212,7 +212,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-disgust",
-        glyph: HandPalmIcon,
+        getGlyph: () => HandPalmIcon,
         label: { en: "Disgust", es: "Asco", it: "Disgusto" },
         description: {
           en: "Something feels so wrong that I need distance from it.",
@@ -227,7 +227,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-envy",
-        glyph: BinocularsIcon,
+        getGlyph: () => BinocularsIcon,
         label: { en: "Envy", es: "Envidia", it: "Invidia" },
         description: {
           en: "Someone else has what I wish for in my own life.",
@@ -254,7 +254,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "emotion-shame",
-        glyph: EyeClosedIcon,
+        getGlyph: () => EyeClosedIcon,
         label: { en: "Shame", es: "Vergüenza", it: "Vergogna" },
         description: {
           en: "I want to belong, and I fear being seen as I am.",
@@ -269,7 +269,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-guilt",
-        glyph: ScalesIcon,
+        getGlyph: () => ScalesIcon,
         label: { en: "Guilt", es: "Culpa", it: "Senso di colpa" },
         description: {
           en: "I may have hurt someone or gone against my values.",
@@ -284,7 +284,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-inadequacy",
-        glyph: StarHalfIcon,
+        getGlyph: () => StarHalfIcon,
         label: { en: "Inadequacy", es: "Inferioridad", it: "Inadeguatezza" },
         description: {
           en: "I ask a lot of myself and fear I’m not enough.",
@@ -299,7 +299,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-regret",
-        glyph: ClockCounterClockwiseIcon,
+        getGlyph: () => ClockCounterClockwiseIcon,
         label: { en: "Regret", es: "Pesar", it: "Rimpianto" },
         description: {
           en: "Knowing what I know now, I would choose differently.",
@@ -326,7 +326,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "emotion-joy",
-        glyph: SunIcon,
+        getGlyph: () => SunIcon,
         label: { en: "Joy", es: "Alegría", it: "Gioia" },
         description: {
           en: "Something good is here, and I want to take it in.",
@@ -341,7 +341,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-pride",
-        glyph: MedalIcon,
+        getGlyph: () => MedalIcon,
         label: { en: "Pride", es: "Orgullo", it: "Orgoglio" },
         description: {
           en: "I can see what my effort has made possible.",
@@ -356,7 +356,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-surprise",
-        glyph: SparkleIcon,
+        getGlyph: () => SparkleIcon,
         label: { en: "Surprise", es: "Sorpresa", it: "Sorpresa" },
         description: {
           en: "I didn’t see this coming, and I need a moment.",
@@ -371,7 +371,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-awe",
-        glyph: ShootingStarIcon,
+        getGlyph: () => ShootingStarIcon,
         label: { en: "Awe", es: "Asombro", it: "Meraviglia" },
         description: {
           en: "I’m in the presence of something bigger than me.",
@@ -398,7 +398,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "emotion-love",
-        glyph: HeartIcon,
+        getGlyph: () => HeartIcon,
         label: { en: "Love", es: "Amor", it: "Amore" },
         description: {
           en: "Someone matters deeply to me, and I want them close.",
@@ -413,7 +413,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-gratitude",
-        glyph: GiftIcon,
+        getGlyph: () => GiftIcon,
         label: { en: "Gratitude", es: "Gratitud", it: "Gratitudine" },
         description: {
           en: "I have been given something that made a difference.",
@@ -428,7 +428,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-tenderness",
-        glyph: FlowerTulipIcon,
+        getGlyph: () => FlowerTulipIcon,
         label: { en: "Tenderness", es: "Ternura", it: "Tenerezza" },
         description: {
           en: "I want to be gentle with someone.",
@@ -443,7 +443,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-compassion",
-        glyph: HandHeartIcon,
+        getGlyph: () => HandHeartIcon,
         label: { en: "Compassion", es: "Compasión", it: "Compassione" },
         description: {
           en: "I see pain, maybe my own, and I want to ease it.",

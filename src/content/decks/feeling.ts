@@ -62,7 +62,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "feeling-overwhelmed",
-        glyph: WavesIcon,
+        getGlyph: () => WavesIcon,
         label: { en: "Overwhelmed", es: "Agobio", it: "Sovraccarico" },
         description: {
           en: "More is coming at me than I can take in.",
@@ -77,7 +77,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-anxious",
-        glyph: SpiralIcon,
+        getGlyph: () => SpiralIcon,
         label: { en: "Anxious", es: "Ansiedad", it: "Ansia" },
         description: {
           en: "An alarm is going off in me, even if I can’t say why.",
@@ -92,7 +92,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-stressed",
-        glyph: GaugeIcon,
+        getGlyph: () => GaugeIcon,
         label: { en: "Stressed", es: "Estrés", it: "Stress" },
         description: {
           en: "I have too much to do and no room to fall behind.",
@@ -107,7 +107,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-worried",
-        glyph: ArrowsClockwiseIcon,
+        getGlyph: () => ArrowsClockwiseIcon,
         label: { en: "Worried", es: "Preocupación", it: "In pensiero" },
         description: {
           en: "I keep going over what could go wrong.",
@@ -122,7 +122,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-on-edge",
-        glyph: EyeIcon,
+        getGlyph: () => EyeIcon,
         label: { en: "On edge", es: "En alerta", it: "In allerta" },
         description: {
           en: "I’m braced for something and can’t let my guard down.",
@@ -137,7 +137,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-insecure",
-        glyph: SmileyNervousIcon,
+        getGlyph: () => SmileyNervousIcon,
         label: { en: "Insecure", es: "Inseguridad", it: "Insicurezza" },
         description: {
           en: "I doubt myself and wonder what others think of me.",
@@ -152,7 +152,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-restless",
-        glyph: WindIcon,
+        getGlyph: () => WindIcon,
         label: { en: "Restless", es: "Inquietud", it: "Agitazione" },
         description: {
           en: "I can’t settle, inside or out.",
@@ -167,7 +167,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-trapped",
-        glyph: LockKeyIcon,
+        getGlyph: () => LockKeyIcon,
         label: { en: "Trapped", es: "Sin opciones", it: "In trappola" },
         description: {
           en: "I feel I have no choice and no room to move.",
@@ -194,7 +194,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "feeling-drained",
-        glyph: BatteryLowIcon,
+        getGlyph: () => BatteryLowIcon,
         label: { en: "Drained", es: "Agotamiento", it: "Sfinimento" },
         description: {
           en: "I have given all the energy I had.",
@@ -209,7 +209,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-lonely",
-        glyph: CloudMoonIcon,
+        getGlyph: () => CloudMoonIcon,
         label: { en: "Lonely", es: "Soledad", it: "Solitudine" },
         description: {
           en: "I miss feeling close to someone.",
@@ -224,7 +224,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-down",
-        glyph: CloudRainIcon,
+        getGlyph: () => CloudRainIcon,
         label: { en: "Down", es: "Bajón", it: "Giù di morale" },
         description: {
           en: "My mood is heavy and the day has lost its light.",
@@ -239,7 +239,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-disappointed",
-        glyph: SmileySadIcon,
+        getGlyph: () => SmileySadIcon,
         label: { en: "Disappointed", es: "Decepción", it: "Delusione" },
         description: {
           en: "I was hoping for something that didn’t come.",
@@ -254,7 +254,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-fragile",
-        glyph: EggCrackIcon,
+        getGlyph: () => EggCrackIcon,
         label: { en: "Fragile", es: "Fragilidad", it: "Fragilità" },
         description: {
           en: "Even a small thing could bring me to tears.",
@@ -269,7 +269,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-hopeless",
-        glyph: CloudFogIcon,
+        getGlyph: () => CloudFogIcon,
         label: { en: "Hopeless", es: "Sin esperanza", it: "Sconforto" },
         description: {
           en: "Right now I can’t see how this gets better.",
@@ -284,7 +284,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-unmotivated",
-        glyph: CouchIcon,
+        getGlyph: () => CouchIcon,
         label: { en: "Unmotivated", es: "Sin ganas", it: "Poca voglia" },
         description: {
           en: "I can’t find the will to start anything.",
@@ -299,7 +299,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-empty",
-        glyph: CircleDashedIcon,
+        getGlyph: () => CircleDashedIcon,
         label: { en: "Empty", es: "Vacío interior", it: "Senso di vuoto" },
         description: {
           en: "Something is missing in me and nothing quite fills it.",
@@ -326,7 +326,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "feeling-frustrated",
-        glyph: WallIcon,
+        getGlyph: () => WallIcon,
         label: { en: "Frustrated", es: "Frustración", it: "Frustrazione" },
         description: {
           en: "I keep trying and keep hitting the same wall.",
@@ -341,7 +341,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-irritable",
-        glyph: CactusIcon,
+        getGlyph: () => CactusIcon,
         label: { en: "Irritable", es: "Irritabilidad", it: "Nervosismo" },
         description: {
           en: "Every little thing gets on my nerves.",
@@ -356,7 +356,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-fed-up",
-        glyph: HandPalmIcon,
+        getGlyph: () => HandPalmIcon,
         label: { en: "Fed up", es: "Hartazgo", it: "Al limite" },
         description: {
           en: "I have put up with this for too long.",
@@ -371,7 +371,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-boiling-over",
-        glyph: CookingPotIcon,
+        getGlyph: () => CookingPotIcon,
         label: { en: "Boiling over", es: "A punto de estallar", it: "Sto per esplodere" },
         description: {
           en: "I’m close to saying something I’ll regret.",
@@ -386,7 +386,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-defensive",
-        glyph: ShieldIcon,
+        getGlyph: () => ShieldIcon,
         label: { en: "Defensive", es: "A la defensiva", it: "Sulla difensiva" },
         description: {
           en: "I feel I have to explain or protect myself.",
@@ -401,7 +401,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-indignant",
-        glyph: ScalesIcon,
+        getGlyph: () => ScalesIcon,
         label: { en: "Indignant", es: "Indignación", it: "Indignazione" },
         description: {
           en: "What happened isn’t fair, and I can’t let it pass.",
@@ -416,7 +416,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-impatient",
-        glyph: HourglassMediumIcon,
+        getGlyph: () => HourglassMediumIcon,
         label: { en: "Impatient", es: "Impaciencia", it: "Impazienza" },
         description: {
           en: "I want things to move, and waiting is hard.",
@@ -431,7 +431,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-grumpy",
-        glyph: CloudLightningIcon,
+        getGlyph: () => CloudLightningIcon,
         label: { en: "Grumpy", es: "Mal humor", it: "Malumore" },
         description: {
           en: "I’m out of sorts and would rather be left alone.",
@@ -458,7 +458,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "feeling-confused",
-        glyph: PuzzlePieceIcon,
+        getGlyph: () => PuzzlePieceIcon,
         label: { en: "Confused", es: "Confusión", it: "Confusione" },
         description: {
           en: "I can’t make the pieces fit together.",
@@ -473,7 +473,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-stuck",
-        glyph: BarricadeIcon,
+        getGlyph: () => BarricadeIcon,
         label: { en: "Stuck", es: "Bloqueo", it: "In stallo" },
         description: {
           en: "I want to move on but can’t find the next step.",
@@ -488,7 +488,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-numb",
-        glyph: SmileyBlankIcon,
+        getGlyph: () => SmileyBlankIcon,
         label: { en: "Numb", es: "Desconexión", it: "Distacco" },
         description: {
           en: "I’m on autopilot and can hardly feel anything.",
@@ -503,7 +503,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-torn",
-        glyph: ArrowsLeftRightIcon,
+        getGlyph: () => ArrowsLeftRightIcon,
         label: { en: "Torn", es: "Indecisión", it: "Indecisione" },
         description: {
           en: "Part of me wants one thing, and part wants another.",
@@ -518,7 +518,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-shaken",
-        glyph: WaveTriangleIcon,
+        getGlyph: () => WaveTriangleIcon,
         label: { en: "Shaken", es: "Conmoción", it: "Turbamento" },
         description: {
           en: "Something happened and I haven’t caught up with it yet.",
@@ -533,7 +533,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-out-of-place",
-        glyph: ShapesIcon,
+        getGlyph: () => ShapesIcon,
         label: { en: "Out of place", es: "Fuera de lugar", it: "Fuori posto" },
         description: {
           en: "I’m among people, but I don’t feel part of it.",
@@ -548,7 +548,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-scattered",
-        glyph: ShuffleIcon,
+        getGlyph: () => ShuffleIcon,
         label: { en: "Scattered", es: "Dispersión", it: "Testa altrove" },
         description: {
           en: "My attention goes everywhere and lands nowhere.",
@@ -563,7 +563,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-adrift",
-        glyph: CompassIcon,
+        getGlyph: () => CompassIcon,
         label: { en: "Adrift", es: "Sin rumbo", it: "Senza bussola" },
         description: {
           en: "I’m no longer sure where I’m heading.",
@@ -590,7 +590,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "feeling-calm",
-        glyph: FlowerLotusIcon,
+        getGlyph: () => FlowerLotusIcon,
         label: { en: "Calm", es: "Tranquilidad", it: "Calma" },
         description: {
           en: "It’s quiet inside me and I’m in no hurry.",
@@ -605,7 +605,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-relieved",
-        glyph: CloudSunIcon,
+        getGlyph: () => CloudSunIcon,
         label: { en: "Relieved", es: "Alivio", it: "Sollievo" },
         description: {
           en: "A weight has come off me.",
@@ -620,7 +620,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-okay",
-        glyph: SmileyMehIcon,
+        getGlyph: () => SmileyMehIcon,
         label: { en: "Okay", es: "Ni bien ni mal", it: "Così così" },
         description: {
           en: "I’m neither up nor down, and that’s fine.",
@@ -635,7 +635,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-content",
-        glyph: CoffeeIcon,
+        getGlyph: () => CoffeeIcon,
         label: { en: "Content", es: "Satisfacción", it: "Appagamento" },
         description: {
           en: "What I have right now is enough.",
@@ -650,7 +650,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-connected",
-        glyph: UsersIcon,
+        getGlyph: () => UsersIcon,
         label: { en: "Connected", es: "En compañía", it: "In sintonia" },
         description: {
           en: "I feel close to someone who gets me.",
@@ -665,7 +665,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-safe",
-        glyph: HouseLineIcon,
+        getGlyph: () => HouseLineIcon,
         label: { en: "Safe", es: "A salvo", it: "Al sicuro" },
         description: {
           en: "I can let my guard down here.",
@@ -680,7 +680,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-rested",
-        glyph: BedIcon,
+        getGlyph: () => BedIcon,
         label: { en: "Rested", es: "Energía renovada", it: "In forze" },
         description: {
           en: "I have had time to get my strength back.",
@@ -695,7 +695,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-present",
-        glyph: LeafIcon,
+        getGlyph: () => LeafIcon,
         label: { en: "Present", es: "Aquí y ahora", it: "Qui e ora" },
         description: {
           en: "My mind is here, in the same place as me.",
@@ -722,7 +722,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "feeling-hopeful",
-        glyph: SunHorizonIcon,
+        getGlyph: () => SunHorizonIcon,
         label: { en: "Hopeful", es: "Esperanza", it: "Speranza" },
         description: {
           en: "I can picture things getting better.",
@@ -737,7 +737,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-excited",
-        glyph: ConfettiIcon,
+        getGlyph: () => ConfettiIcon,
         label: { en: "Excited", es: "Entusiasmo", it: "Entusiasmo" },
         description: {
           en: "I can hardly wait for what’s coming.",
@@ -752,7 +752,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-curious",
-        glyph: BinocularsIcon,
+        getGlyph: () => BinocularsIcon,
         label: { en: "Curious", es: "Curiosidad", it: "Curiosità" },
         description: {
           en: "I want to look closer and find out more.",
@@ -767,7 +767,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-full-of-energy",
-        glyph: BatteryChargingIcon,
+        getGlyph: () => BatteryChargingIcon,
         label: { en: "Full of energy", es: "Vitalidad", it: "Energia" },
         description: {
           en: "I’m wide awake and ready to get moving.",
@@ -782,7 +782,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-confident",
-        glyph: MountainsIcon,
+        getGlyph: () => MountainsIcon,
         label: { en: "Confident", es: "Confianza", it: "Fiducia in me" },
         description: {
           en: "I trust myself to handle what comes.",
@@ -797,7 +797,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-determined",
-        glyph: FlagPennantIcon,
+        getGlyph: () => FlagPennantIcon,
         label: { en: "Determined", es: "Motivación", it: "Grinta" },
         description: {
           en: "I know what I want and I’m going to keep at it.",
@@ -812,7 +812,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-playful",
-        glyph: PinwheelIcon,
+        getGlyph: () => PinwheelIcon,
         label: { en: "Playful", es: "Buen humor", it: "Buonumore" },
         description: {
           en: "I feel like laughing and being a bit silly.",
@@ -827,7 +827,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-inspired",
-        glyph: LightbulbIcon,
+        getGlyph: () => LightbulbIcon,
         label: { en: "Inspired", es: "Inspiración", it: "Ispirazione" },
         description: {
           en: "Ideas are coming and I want to try them.",

@@ -50,7 +50,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "need-rest",
-        glyph: ArmchairIcon,
+        getGlyph: () => ArmchairIcon,
         label: { en: "Rest", es: "Descanso", it: "Riposo" },
         description: {
           en: "I need a break, without having to earn it first.",
@@ -65,7 +65,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-sleep",
-        glyph: MoonStarsIcon,
+        getGlyph: () => MoonStarsIcon,
         label: { en: "Sleep", es: "Dormir", it: "Sonno" },
         description: {
           en: "I need a good night, so I can wake with more energy.",
@@ -80,7 +80,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-nourishment",
-        glyph: BowlSteamIcon,
+        getGlyph: () => BowlSteamIcon,
         label: { en: "Nourishment", es: "Alimento", it: "Nutrimento" },
         description: {
           en: "My body is asking for something to eat or drink.",
@@ -95,7 +95,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-movement",
-        glyph: PersonSimpleRunIcon,
+        getGlyph: () => PersonSimpleRunIcon,
         label: { en: "Movement", es: "Movimiento", it: "Movimento" },
         description: {
           en: "I have energy in me that needs somewhere to go.",
@@ -110,7 +110,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-quiet",
-        glyph: FeatherIcon,
+        getGlyph: () => FeatherIcon,
         label: { en: "Quiet", es: "Silencio", it: "Silenzio" },
         description: {
           en: "I need less noise, fewer screens and softer light.",
@@ -125,7 +125,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-touch",
-        glyph: HandHeartIcon,
+        getGlyph: () => HandHeartIcon,
         label: { en: "Touch", es: "Contacto físico", it: "Contatto fisico" },
         description: {
           en: "I’d like a hug or a hand to hold, on my own terms.",
@@ -152,7 +152,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "need-to-be-heard",
-        glyph: EarIcon,
+        getGlyph: () => EarIcon,
         label: { en: "To be heard", es: "Que me escuchen", it: "Ascolto" },
         description: {
           en: "I want to speak and have someone really take it in.",
@@ -167,7 +167,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-support",
-        glyph: LifebuoyIcon,
+        getGlyph: () => LifebuoyIcon,
         label: { en: "Support", es: "Apoyo", it: "Sostegno" },
         description: {
           en: "This is a lot to carry, and I could use a hand.",
@@ -182,7 +182,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-be-understood",
-        glyph: IntersectIcon,
+        getGlyph: () => IntersectIcon,
         label: { en: "To be understood", es: "Comprensión", it: "Empatia" },
         description: {
           en: "I want someone to see how it looks from where I am.",
@@ -197,7 +197,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-affection",
-        glyph: HeartIcon,
+        getGlyph: () => HeartIcon,
         label: { en: "Affection", es: "Cariño", it: "Affetto" },
         description: {
           en: "I want to feel that I am dear to someone.",
@@ -212,7 +212,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-company",
-        glyph: UsersIcon,
+        getGlyph: () => UsersIcon,
         label: { en: "Company", es: "Compañía", it: "Compagnia" },
         description: {
           en: "I’d like someone nearby, even if we don’t talk.",
@@ -227,7 +227,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-belonging",
-        glyph: PuzzlePieceIcon,
+        getGlyph: () => PuzzlePieceIcon,
         label: { en: "Belonging", es: "Pertenencia", it: "Appartenenza" },
         description: {
           en: "I want to feel there is a place for me among others.",
@@ -254,7 +254,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "need-to-feel-safe",
-        glyph: ShieldCheckIcon,
+        getGlyph: () => ShieldCheckIcon,
         label: { en: "To feel safe", es: "Sentirme a salvo", it: "Sentirmi al sicuro" },
         description: {
           en: "I need a place where I can let my guard down.",
@@ -269,7 +269,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-calm",
-        glyph: FlowerLotusIcon,
+        getGlyph: () => FlowerLotusIcon,
         label: { en: "Calm", es: "Calma", it: "Calma" },
         description: {
           en: "I want things to settle, around me and inside me.",
@@ -284,7 +284,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-clarity",
-        glyph: LightbulbIcon,
+        getGlyph: () => LightbulbIcon,
         label: { en: "Clarity", es: "Claridad", it: "Chiarezza" },
         description: {
           en: "I need to know where I stand and what to expect.",
@@ -299,7 +299,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-trust",
-        glyph: HandshakeIcon,
+        getGlyph: () => HandshakeIcon,
         label: { en: "Trust", es: "Confianza", it: "Fiducia" },
         description: {
           en: "I need to be able to count on what I’m told.",
@@ -314,7 +314,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-comfort",
-        glyph: UmbrellaIcon,
+        getGlyph: () => UmbrellaIcon,
         label: { en: "Comfort", es: "Consuelo", it: "Conforto" },
         description: {
           en: "I’m hurting, and I need gentleness more than answers.",
@@ -329,7 +329,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-stability",
-        glyph: HouseLineIcon,
+        getGlyph: () => HouseLineIcon,
         label: { en: "Stability", es: "Estabilidad", it: "Stabilità" },
         description: {
           en: "I need some things in my life to stay put.",
@@ -356,7 +356,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "need-acceptance",
-        glyph: FlowerTulipIcon,
+        getGlyph: () => FlowerTulipIcon,
         label: { en: "Acceptance", es: "Aceptación", it: "Accettazione" },
         description: {
           en: "I want to be welcome as I am, flaws and all.",
@@ -371,7 +371,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-appreciation",
-        glyph: StarIcon,
+        getGlyph: () => StarIcon,
         label: { en: "Appreciation", es: "Que me valoren", it: "Stima" },
         description: {
           en: "I want my effort to be noticed.",
@@ -386,7 +386,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-boundaries",
-        glyph: HandPalmIcon,
+        getGlyph: () => HandPalmIcon,
         label: { en: "Boundaries", es: "Límites", it: "Confini" },
         description: {
           en: "I need my no to count.",
@@ -401,7 +401,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-fairness",
-        glyph: ScalesIcon,
+        getGlyph: () => ScalesIcon,
         label: { en: "Fairness", es: "Justicia", it: "Equità" },
         description: {
           en: "I want the load and the rules to be the same for all.",
@@ -416,7 +416,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-dignity",
-        glyph: CrownSimpleIcon,
+        getGlyph: () => CrownSimpleIcon,
         label: { en: "Dignity", es: "Dignidad", it: "Dignità" },
         description: {
           en: "I need to be treated decently, even in an argument.",
@@ -431,7 +431,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-matter",
-        glyph: UserCircleCheckIcon,
+        getGlyph: () => UserCircleCheckIcon,
         label: { en: "To matter", es: "Que me tengan en cuenta", it: "Avere importanza" },
         description: {
           en: "I want my wishes to be taken into account too.",
@@ -458,7 +458,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "need-space",
-        glyph: BirdIcon,
+        getGlyph: () => BirdIcon,
         label: { en: "Space", es: "Espacio", it: "Spazio" },
         description: {
           en: "I need a while with nobody asking anything of me.",
@@ -473,7 +473,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-time",
-        glyph: ClockIcon,
+        getGlyph: () => ClockIcon,
         label: { en: "Time", es: "Tiempo", it: "Tempo" },
         description: {
           en: "I need to go at my own pace, without being rushed.",
@@ -488,7 +488,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-choice",
-        glyph: SignpostIcon,
+        getGlyph: () => SignpostIcon,
         label: { en: "Choice", es: "Poder elegir", it: "Poter scegliere" },
         description: {
           en: "I want a say in what happens in my life.",
@@ -503,7 +503,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-be-myself",
-        glyph: FingerprintIcon,
+        getGlyph: () => FingerprintIcon,
         label: { en: "To be myself", es: "Ser yo", it: "Essere come sono" },
         description: {
           en: "I want to show what I think and feel, without pretending.",
@@ -518,7 +518,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-play",
-        glyph: PinwheelIcon,
+        getGlyph: () => PinwheelIcon,
         label: { en: "Play", es: "Diversión", it: "Leggerezza" },
         description: {
           en: "I want to laugh and do something just for fun.",
@@ -533,7 +533,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-change",
-        glyph: ButterflyIcon,
+        getGlyph: () => ButterflyIcon,
         label: { en: "Change", es: "Cambio", it: "Novità" },
         description: {
           en: "I need something different from the usual.",
@@ -560,7 +560,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "need-hope",
-        glyph: SunHorizonIcon,
+        getGlyph: () => SunHorizonIcon,
         label: { en: "Hope", es: "Esperanza", it: "Speranza" },
         description: {
           en: "I need a reason to believe things can get better.",
@@ -575,7 +575,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-purpose",
-        glyph: CompassIcon,
+        getGlyph: () => CompassIcon,
         label: { en: "Purpose", es: "Propósito", it: "Uno scopo" },
         description: {
           en: "I want to know what my effort is for.",
@@ -590,7 +590,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-feel-capable",
-        glyph: MedalIcon,
+        getGlyph: () => MedalIcon,
         label: { en: "To feel capable", es: "Sentirme capaz", it: "Sentirmi capace" },
         description: {
           en: "I want to see that I can handle things.",
@@ -605,7 +605,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-grieve",
-        glyph: CloudRainIcon,
+        getGlyph: () => CloudRainIcon,
         label: { en: "To grieve", es: "Vivir el duelo", it: "Vivere la perdita" },
         description: {
           en: "I need room to miss what I have lost.",
@@ -620,7 +620,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-growth",
-        glyph: PlantIcon,
+        getGlyph: () => PlantIcon,
         label: { en: "Growth", es: "Crecer", it: "Crescita" },
         description: {
           en: "I want to learn and find out what else I can be.",
@@ -635,7 +635,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-to-contribute",
-        glyph: GiftIcon,
+        getGlyph: () => GiftIcon,
         label: { en: "To contribute", es: "Aportar", it: "Essere utile" },
         description: {
           en: "I want what I do to be good for someone.",

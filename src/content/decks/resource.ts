@@ -50,7 +50,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "resource-slow-breaths",
-        glyph: WindIcon,
+        getGlyph: () => WindIcon,
         label: { en: "Five slow breaths", es: "Respirar despacio", it: "Cinque respiri lenti" },
         description: {
           en: "I breathe in gently and let the air out more slowly.",
@@ -65,7 +65,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-hand-on-heart",
-        glyph: HandHeartIcon,
+        getGlyph: () => HandHeartIcon,
         label: { en: "Hand on my heart", es: "Mano en el corazón", it: "Una mano sul cuore" },
         description: {
           en: "I rest my palm on my chest and notice its warmth.",
@@ -80,7 +80,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-warm-drink",
-        glyph: CoffeeIcon,
+        getGlyph: () => CoffeeIcon,
         label: { en: "A warm drink", es: "Una infusión", it: "Una tisana" },
         description: {
           en: "I hold the cup in both hands and take small sips.",
@@ -95,7 +95,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-gentle-stretch",
-        glyph: PersonSimpleTaiChiIcon,
+        getGlyph: () => PersonSimpleTaiChiIcon,
         label: { en: "A gentle stretch", es: "Estirarme un poco", it: "Stiracchiarmi" },
         description: {
           en: "I roll my shoulders and move only as far as feels good.",
@@ -110,7 +110,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-get-cosy",
-        glyph: BedIcon,
+        getGlyph: () => BedIcon,
         label: { en: "Under a blanket", es: "Bajo una manta", it: "Sotto una coperta" },
         description: {
           en: "I dim the light and curl up, even if sleep doesn’t come.",
@@ -125,7 +125,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-warm-shower",
-        glyph: ShowerIcon,
+        getGlyph: () => ShowerIcon,
         label: { en: "A warm shower", es: "Una ducha tibia", it: "Una doccia tiepida" },
         description: {
           en: "I let the water run over my shoulders for a while.",
@@ -152,7 +152,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "resource-talk-it-through",
-        glyph: ChatsCircleIcon,
+        getGlyph: () => ChatsCircleIcon,
         label: { en: "Talk it through", es: "Hablarlo con alguien", it: "Parlarne" },
         description: {
           en: "I tell someone I trust what is going on.",
@@ -167,7 +167,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-send-a-message",
-        glyph: PaperPlaneTiltIcon,
+        getGlyph: () => PaperPlaneTiltIcon,
         label: { en: "Send a message", es: "Mandar un mensaje", it: "Mandare un messaggio" },
         description: {
           en: "I write “Hard day, can we talk?” to someone kind.",
@@ -182,7 +182,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-ask-for-help",
-        glyph: LifebuoyIcon,
+        getGlyph: () => LifebuoyIcon,
         label: { en: "Ask for help", es: "Pedir ayuda", it: "Chiedere aiuto" },
         description: {
           en: "I turn to someone close, or call a support line.",
@@ -197,7 +197,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-take-turns-listening",
-        glyph: EarIcon,
+        getGlyph: () => EarIcon,
         label: { en: "Take turns listening", es: "Escucharnos por turnos", it: "Ascoltarci a turno" },
         description: {
           en: "We each get three minutes, with no interruptions.",
@@ -212,7 +212,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-agree-on-a-pause",
-        glyph: PauseCircleIcon,
+        getGlyph: () => PauseCircleIcon,
         label: { en: "Agree on a pause", es: "Acordar una pausa", it: "Concordare una pausa" },
         description: {
           en: "We stop for now and pick a time to talk again.",
@@ -227,7 +227,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-sit-together",
-        glyph: CouchIcon,
+        getGlyph: () => CouchIcon,
         label: { en: "Sit together", es: "Hacernos compañía", it: "Farci compagnia" },
         description: {
           en: "We stay close, with a hug if we feel like it.",
@@ -254,7 +254,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "resource-name-five-things",
-        glyph: EyeIcon,
+        getGlyph: () => EyeIcon,
         label: { en: "Name five things", es: "Nombrar cinco cosas", it: "Notare cinque cose" },
         description: {
           en: "I look around and say what I see, slowly.",
@@ -269,7 +269,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-leave-it-for-tomorrow",
-        glyph: MoonStarsIcon,
+        getGlyph: () => MoonStarsIcon,
         label: { en: "Leave it for tomorrow", es: "Dejarlo para mañana", it: "Rimandare a domani" },
         description: {
           en: "I jot the worry down and come back to it in daylight.",
@@ -284,7 +284,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-words-for-a-friend",
-        glyph: HeartIcon,
+        getGlyph: () => HeartIcon,
         label: { en: "Be my own friend", es: "Hablarme con cariño", it: "Parlarmi con dolcezza" },
         description: {
           en: "I tell myself what I’d say to someone I love.",
@@ -299,7 +299,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-check-the-facts",
-        glyph: MagnifyingGlassIcon,
+        getGlyph: () => MagnifyingGlassIcon,
         label: { en: "Check the facts", es: "Revisar los hechos", it: "Tornare ai fatti" },
         description: {
           en: "I sort what I know from what I’m guessing.",
@@ -314,7 +314,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-picture-a-calm-place",
-        glyph: MountainsIcon,
+        getGlyph: () => MountainsIcon,
         label: { en: "Picture a calm place", es: "Imaginar un refugio", it: "Immaginare un rifugio" },
         description: {
           en: "I imagine its light, its sounds and its smells.",
@@ -329,7 +329,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-familiar-story",
-        glyph: BookOpenIcon,
+        getGlyph: () => BookOpenIcon,
         label: { en: "A familiar story", es: "Una historia conocida", it: "Una storia che conosco" },
         description: {
           en: "I go back to a book or a show that feels like home.",
@@ -356,7 +356,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "resource-write-it-out",
-        glyph: PencilLineIcon,
+        getGlyph: () => PencilLineIcon,
         label: { en: "Write it out", es: "Escribir lo que siento", it: "Scrivere di getto" },
         description: {
           en: "I fill a page with whatever comes, without fixing it.",
@@ -371,7 +371,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-play-a-song",
-        glyph: HeadphonesIcon,
+        getGlyph: () => HeadphonesIcon,
         label: { en: "Put on a song", es: "Poner una canción", it: "Mettere una canzone" },
         description: {
           en: "I choose music that keeps me company, and just listen.",
@@ -386,7 +386,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-doodle",
-        glyph: PaletteIcon,
+        getGlyph: () => PaletteIcon,
         label: { en: "Doodle", es: "Hacer garabatos", it: "Fare scarabocchi" },
         description: {
           en: "I give this feeling a shape and a colour on paper.",
@@ -401,7 +401,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-unsent-reply",
-        glyph: EnvelopeSimpleIcon,
+        getGlyph: () => EnvelopeSimpleIcon,
         label: { en: "A reply I won’t send", es: "Una respuesta sin enviar", it: "Una risposta mai inviata" },
         description: {
           en: "I put on paper what I couldn’t say in that conversation.",
@@ -416,7 +416,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-sing-or-dance",
-        glyph: MusicNotesIcon,
+        getGlyph: () => MusicNotesIcon,
         label: { en: "Sing or dance", es: "Cantar o bailar", it: "Cantare o ballare" },
         description: {
           en: "I follow a tune with my voice or my feet, however I like.",
@@ -431,7 +431,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-make-something-together",
-        glyph: ShapesIcon,
+        getGlyph: () => ShapesIcon,
         label: { en: "Make something together", es: "Crear algo en equipo", it: "Creare qualcosa insieme" },
         description: {
           en: "We cook, build or draw with whatever is at hand.",
@@ -458,7 +458,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "resource-short-walk",
-        glyph: PersonSimpleWalkIcon,
+        getGlyph: () => PersonSimpleWalkIcon,
         label: { en: "A short walk", es: "Un paseo corto", it: "Fare due passi" },
         description: {
           en: "I go out for ten easy minutes, somewhere I feel safe.",
@@ -473,7 +473,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-look-at-the-sky",
-        glyph: ShootingStarIcon,
+        getGlyph: () => ShootingStarIcon,
         label: { en: "Look at the sky", es: "Mirar el cielo", it: "Guardare il cielo" },
         description: {
           en: "I follow a cloud or look for a star from where I am.",
@@ -488,7 +488,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-sounds-of-nature",
-        glyph: BirdIcon,
+        getGlyph: () => BirdIcon,
         label: { en: "Sounds of nature", es: "Escuchar la naturaleza", it: "Suoni della natura" },
         description: {
           en: "I listen to rain, waves or birds, real or recorded.",
@@ -503,7 +503,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-time-with-an-animal",
-        glyph: PawPrintIcon,
+        getGlyph: () => PawPrintIcon,
         label: { en: "Time with an animal", es: "Un rato con un animal", it: "Stare con un animale" },
         description: {
           en: "I stroke a pet, or watch the birds go about their day.",
@@ -518,7 +518,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-daylight",
-        glyph: SunIcon,
+        getGlyph: () => SunIcon,
         label: { en: "A little daylight", es: "Un poco de sol", it: "Un po’ di sole" },
         description: {
           en: "I find a bright spot and feel the sun on my face.",
@@ -533,7 +533,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-tend-a-plant",
-        glyph: PottedPlantIcon,
+        getGlyph: () => PottedPlantIcon,
         label: { en: "Tend a plant", es: "Cuidar una planta", it: "Curare una pianta" },
         description: {
           en: "I water it, touch the soil and look for new leaves.",
@@ -560,7 +560,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "resource-one-small-step",
-        glyph: FootprintsIcon,
+        getGlyph: () => FootprintsIcon,
         label: { en: "One small step", es: "Un paso pequeño", it: "Un piccolo passo" },
         description: {
           en: "I pick something that takes two minutes, and start there.",
@@ -575,7 +575,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-screen-break",
-        glyph: BellSimpleZIcon,
+        getGlyph: () => BellSimpleZIcon,
         label: { en: "A screen break", es: "Un rato sin pantallas", it: "Pausa dagli schermi" },
         description: {
           en: "I mute my notifications for half an hour.",
@@ -590,7 +590,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-short-list",
-        glyph: ListChecksIcon,
+        getGlyph: () => ListChecksIcon,
         label: { en: "A short list", es: "Una lista corta", it: "Una lista breve" },
         description: {
           en: "I note three things to do and let the rest wait.",
@@ -605,7 +605,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-tidy-one-corner",
-        glyph: BroomIcon,
+        getGlyph: () => BroomIcon,
         label: { en: "Tidy one corner", es: "Ordenar un rincón", it: "Riordinare un angolo" },
         description: {
           en: "I clear one table or one shelf, and that’s enough.",
@@ -620,7 +620,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-say-no",
-        glyph: HandPalmIcon,
+        getGlyph: () => HandPalmIcon,
         label: { en: "Say no to one thing", es: "Decir que no a algo", it: "Dire di no a una cosa" },
         description: {
           en: "I turn down or put off something I have no room for.",
@@ -635,7 +635,7 @@ export const RESOURCE_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "resource-make-one-agreement",
-        glyph: HandshakeIcon,
+        getGlyph: () => HandshakeIcon,
         label: { en: "Make one agreement", es: "Llegar a un acuerdo", it: "Trovare un accordo" },
         description: {
           en: "We choose a small change to try for a week.",

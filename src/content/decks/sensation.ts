@@ -50,7 +50,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-head-pressure",
-        glyph: ArrowsInLineHorizontalIcon,
+        getGlyph: () => ArrowsInLineHorizontalIcon,
         label: { en: "Pressure in my head", es: "Presión en la cabeza", it: "Cerchio alla testa" },
         description: {
           en: "I feel a squeeze around my forehead or temples.",
@@ -65,7 +65,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-welling-tears",
-        glyph: DropIcon,
+        getGlyph: () => DropIcon,
         label: { en: "Tears welling up", es: "Ganas de llorar", it: "Occhi lucidi" },
         description: {
           en: "My eyes sting and I’m close to crying.",
@@ -80,7 +80,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-clenched-jaw",
-        glyph: ToothIcon,
+        getGlyph: () => ToothIcon,
         label: { en: "Clenched jaw", es: "Mandíbula tensa", it: "Mascella serrata" },
         description: {
           en: "I’m pressing my teeth together without meaning to.",
@@ -95,7 +95,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-foggy-head",
-        glyph: CloudFogIcon,
+        getGlyph: () => CloudFogIcon,
         label: { en: "Foggy head", es: "Mente nublada", it: "Mente annebbiata" },
         description: {
           en: "My thoughts are slow and hard to hold on to.",
@@ -110,7 +110,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-dizziness",
-        glyph: SpiralIcon,
+        getGlyph: () => SpiralIcon,
         label: { en: "Dizziness", es: "Mareo", it: "Capogiro" },
         description: {
           en: "I feel unsteady, as if the room were moving.",
@@ -126,7 +126,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-clear-head",
-        glyph: SunIcon,
+        getGlyph: () => SunIcon,
         label: { en: "Clear head", es: "Mente despejada", it: "Mente lucida" },
         description: {
           en: "My forehead is smooth and my thoughts have room.",
@@ -153,7 +153,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-throat-lump",
-        glyph: RecordIcon,
+        getGlyph: () => RecordIcon,
         label: { en: "Lump in my throat", es: "Nudo en la garganta", it: "Nodo in gola" },
         description: {
           en: "I swallow, but something stays there.",
@@ -168,7 +168,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-stiff-neck",
-        glyph: LightningIcon,
+        getGlyph: () => LightningIcon,
         label: { en: "Stiff neck", es: "Cuello rígido", it: "Collo rigido" },
         description: {
           en: "I feel a pull when I turn my head.",
@@ -183,7 +183,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-held-back-shout",
-        glyph: SpeakerSlashIcon,
+        getGlyph: () => SpeakerSlashIcon,
         label: { en: "A held-back shout", es: "Un grito contenido", it: "Un urlo trattenuto" },
         description: {
           en: "I feel a sound pushing to get out, and I keep it in.",
@@ -198,7 +198,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-shaky-voice",
-        glyph: WaveformIcon,
+        getGlyph: () => WaveformIcon,
         label: { en: "Shaky voice", es: "Voz temblorosa", it: "Voce che trema" },
         description: {
           en: "My words wobble or come out very small.",
@@ -213,7 +213,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-dry-mouth",
-        glyph: DropSlashIcon,
+        getGlyph: () => DropSlashIcon,
         label: { en: "Dry mouth", es: "Boca seca", it: "Bocca asciutta" },
         description: {
           en: "My tongue sticks and my throat feels rough.",
@@ -228,7 +228,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-steady-voice",
-        glyph: BirdIcon,
+        getGlyph: () => BirdIcon,
         label: { en: "Steady voice", es: "Voz serena", it: "Voce sicura" },
         description: {
           en: "My throat is open and words come easily.",
@@ -255,7 +255,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-tight-chest",
-        glyph: ArrowsInIcon,
+        getGlyph: () => ArrowsInIcon,
         label: { en: "Tight chest", es: "Opresión en el pecho", it: "Stretta al petto" },
         description: {
           en: "My ribs have less room than I need.",
@@ -271,7 +271,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-racing-heart",
-        glyph: HeartbeatIcon,
+        getGlyph: () => HeartbeatIcon,
         label: { en: "Racing heart", es: "Corazón acelerado", it: "Batticuore" },
         description: {
           en: "My pulse is quick and hard to ignore.",
@@ -287,7 +287,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-short-breath",
-        glyph: WindIcon,
+        getGlyph: () => WindIcon,
         label: { en: "Short of breath", es: "Falta de aire", it: "Fiato corto" },
         description: {
           en: "I can’t seem to take in enough air.",
@@ -303,7 +303,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-heavy-chest",
-        glyph: AnchorIcon,
+        getGlyph: () => AnchorIcon,
         label: { en: "Weight on my chest", es: "Peso en el pecho", it: "Peso sul petto" },
         description: {
           en: "I carry a dull ache, like a stone near my heart.",
@@ -319,7 +319,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-warm-chest",
-        glyph: HeartIcon,
+        getGlyph: () => HeartIcon,
         label: { en: "Warmth in my chest", es: "Calidez en el pecho", it: "Tepore nel petto" },
         description: {
           en: "I feel a soft glow spreading from my heart.",
@@ -334,7 +334,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-easy-breath",
-        glyph: WaveSineIcon,
+        getGlyph: () => WaveSineIcon,
         label: { en: "Easy breathing", es: "Respiración tranquila", it: "Respiro calmo" },
         description: {
           en: "I feel the air come and go all by itself.",
@@ -361,7 +361,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-stomach-knot",
-        glyph: YarnIcon,
+        getGlyph: () => YarnIcon,
         label: { en: "Knot in my stomach", es: "Nudo en el estómago", it: "Nodo allo stomaco" },
         description: {
           en: "I feel my insides twist and stay tight.",
@@ -376,7 +376,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-queasy",
-        glyph: WavesIcon,
+        getGlyph: () => WavesIcon,
         label: { en: "Queasy", es: "Náuseas", it: "Nausea" },
         description: {
           en: "My stomach turns and won’t settle.",
@@ -391,7 +391,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-sinking-stomach",
-        glyph: ArrowFatLinesDownIcon,
+        getGlyph: () => ArrowFatLinesDownIcon,
         label: { en: "Sinking stomach", es: "Vacío en el estómago", it: "Vuoto allo stomaco" },
         description: {
           en: "I feel a drop inside, like missing a step.",
@@ -406,7 +406,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-burning-stomach",
-        glyph: FlameIcon,
+        getGlyph: () => FlameIcon,
         label: { en: "Burning stomach", es: "Ardor de estómago", it: "Bruciore di stomaco" },
         description: {
           en: "I feel a sour heat below my ribs.",
@@ -421,7 +421,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-butterflies",
-        glyph: ButterflyIcon,
+        getGlyph: () => ButterflyIcon,
         label: { en: "Butterflies", es: "Mariposas", it: "Farfalle nello stomaco" },
         description: {
           en: "I feel a flutter that could be nerves or excitement.",
@@ -436,7 +436,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-soft-belly",
-        glyph: CloudIcon,
+        getGlyph: () => CloudIcon,
         label: { en: "Soft belly", es: "Vientre relajado", it: "Pancia morbida" },
         description: {
           en: "I feel it rise and fall, with nothing to hold in.",
@@ -463,7 +463,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-tense-shoulders",
-        glyph: BarbellIcon,
+        getGlyph: () => BarbellIcon,
         label: { en: "Tense shoulders", es: "Hombros tensos", it: "Spalle contratte" },
         description: {
           en: "I hold them high, as if carrying a load.",
@@ -478,7 +478,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-fidgety-legs",
-        glyph: PersonSimpleRunIcon,
+        getGlyph: () => PersonSimpleRunIcon,
         label: { en: "Fidgety legs", es: "Ganas de moverme", it: "Gambe irrequiete" },
         description: {
           en: "I can’t sit still and want to pace or run.",
@@ -493,7 +493,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-shaky-hands",
-        glyph: HandWavingIcon,
+        getGlyph: () => HandWavingIcon,
         label: { en: "Shaky hands", es: "Manos temblorosas", it: "Mani che tremano" },
         description: {
           en: "I can’t keep my fingers still.",
@@ -508,7 +508,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-clenched-fists",
-        glyph: HandFistIcon,
+        getGlyph: () => HandFistIcon,
         label: { en: "Clenched fists", es: "Puños apretados", it: "Pugni stretti" },
         description: {
           en: "My fingers curl in and my arms go hard.",
@@ -523,7 +523,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-tingling",
-        glyph: DotsNineIcon,
+        getGlyph: () => DotsNineIcon,
         label: { en: "Pins and needles", es: "Hormigueo", it: "Formicolio" },
         description: {
           en: "My hands or feet tingle or go numb.",
@@ -539,7 +539,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-grounded-feet",
-        glyph: FootprintsIcon,
+        getGlyph: () => FootprintsIcon,
         label: { en: "Feet on the ground", es: "Pies en el suelo", it: "Piedi ben saldi" },
         description: {
           en: "I can feel the floor holding me up.",
@@ -566,7 +566,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-heavy-body",
-        glyph: BatteryLowIcon,
+        getGlyph: () => BatteryLowIcon,
         label: { en: "Heavy all over", es: "Cuerpo pesado", it: "Corpo pesante" },
         description: {
           en: "Every movement takes more than I have.",
@@ -581,7 +581,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-frozen",
-        glyph: SnowflakeIcon,
+        getGlyph: () => SnowflakeIcon,
         label: { en: "Frozen", es: "Cuerpo paralizado", it: "Corpo bloccato" },
         description: {
           en: "I go very still, as if waiting for it to pass.",
@@ -596,7 +596,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-heat-rush",
-        glyph: ThermometerHotIcon,
+        getGlyph: () => ThermometerHotIcon,
         label: { en: "Rush of heat", es: "Oleada de calor", it: "Vampata di calore" },
         description: {
           en: "I feel it rise through my body and into my face.",
@@ -611,7 +611,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-numb-body",
-        glyph: CircleDashedIcon,
+        getGlyph: () => CircleDashedIcon,
         label: { en: "Numb all over", es: "Cuerpo adormecido", it: "Corpo intorpidito" },
         description: {
           en: "My body seems far away and I barely feel it.",
@@ -627,7 +627,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-shivers",
-        glyph: SparkleIcon,
+        getGlyph: () => SparkleIcon,
         label: { en: "Shivers", es: "Escalofríos", it: "Brividi" },
         description: {
           en: "A chill or a thrill runs over my skin.",
@@ -642,7 +642,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-light-body",
-        glyph: FeatherIcon,
+        getGlyph: () => FeatherIcon,
         label: { en: "Loose and light", es: "Ligereza", it: "Leggerezza" },
         description: {
           en: "My muscles have let go and I move with ease.",

@@ -4,7 +4,7 @@ import type { CardDefinition } from "@/content/card";
 
 /** The text of every deck's skip card. */
 export const SKIP_CARD: Omit<CardDefinition, "id"> = {
-  glyph: DotsThreeIcon,
+  getGlyph: () => DotsThreeIcon,
   label: { en: "I can’t say right now", es: "Ahora no sé decirlo", it: "Ora non so dirlo" },
   description: {
     en: "I have no words for this yet, and that is all right.",

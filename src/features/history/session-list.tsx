@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useMemo } from "react";
 
 import { ScreenList } from "@/components/screen/screen-list";
 import { SectionLabel } from "@/components/section-label";
@@ -10,8 +10,7 @@ import type { CompletedSession } from "@/domain/session";
 import { formatLocalDate } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
-/** The list keeps a layout for every item that it is given, so it gets them a page at a time. */
-const PAGE_SIZE = 100;
+const MIN_ROW_HEIGHT = 76;
 
 /** A string is a month heading, as YYYY-MM. */
 type ListItem = CompletedSession | string;
@@ -26,14 +25,10 @@ export function SessionList({ sessions, header, footer }: SessionListProps): Rea
   const { language } = useTranslator();
   const today = useToday();
   const columnCount = useLayout().isTablet ? 2 : 1;
-  const [listedCount, setListedCount] = useState(PAGE_SIZE);
+
   const items = useMemo(
-    () =>
-      groupSessionsByMonth(sessions.slice(0, listedCount)).flatMap((group) => [
-        group.month,
-        ...group.sessions,
-      ]),
-    [sessions, listedCount],
+    () => groupSessionsByMonth(sessions).flatMap((group) => [group.month, ...group.sessions]),
+    [sessions],
   );
   const getSpan = useCallback(
     (item: ListItem) => (typeof item === "string" ? columnCount : 1),
@@ -52,21 +47,11 @@ export function SessionList({ sessions, header, footer }: SessionListProps): Rea
     <ScreenList<ListItem>
       items={items}
       columnCount={columnCount}
-      getKey={getItemKey}
-      getType={getItemType}
+      minRowHeight={MIN_ROW_HEIGHT}
       getSpan={getSpan}
       renderItem={renderItem}
       header={header}
       footer={footer}
-      onEndReached={listedCount < sessions.length ? () => setListedCount(listedCount + PAGE_SIZE) : undefined}
     />
   );
-}
-
-function getItemKey(item: ListItem): string {
-  return typeof item === "string" ? item : item.id;
-}
-
-function getItemType(item: ListItem): string {
-  return typeof item === "string" ? "month" : "session";
 }

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/components/app-text";
 import { getSelectionLabel } from "@/components/card/card-appearance";
@@ -12,23 +11,22 @@ import { TextButton } from "@/components/text-button";
 import { Touchable } from "@/components/touchable";
 import { useLayout } from "@/design-system/layout";
 import { radii } from "@/design-system/tokens";
-import { getCurrentSelections, getSelectionLimit } from "@/domain/selections";
+import { getSelectionLimit } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
 import { type Step, STEP_BY_DECK } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
 import { useTranslator } from "@/i18n/use-translator";
-import { useDraft } from "@/store/stores-provider";
 
 interface SelectionBarProps {
   step: Step;
+  selections: Selection[];
   onRemove: (selection: Selection) => void;
 }
 
-export function SelectionBar({ step, onRemove }: SelectionBarProps): ReactElement {
+export function SelectionBar({ step, selections, onRemove }: SelectionBarProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
   const { isCompact } = useLayout();
-  const selections = useDraft(useShallow(getCurrentSelections)) ?? [];
   const [firstSelection] = selections;
   const maxCount = getSelectionLimit(step);
   const isPhraseStep = step === STEP_BY_DECK.phrase;
@@ -84,7 +82,7 @@ interface SelectedCardProps {
   onRemove: (selection: Selection) => void;
 }
 
-function SelectedCard({ selection, onRemove }: SelectedCardProps): ReactElement {
+const SelectedCard = memo(function SelectedCard({ selection, onRemove }: SelectedCardProps): ReactElement {
   const translator = useTranslator();
   const label = translator.t("session.removeSelection", { card: getSelectionLabel(selection, translator) });
   return (
@@ -97,7 +95,7 @@ function SelectedCard({ selection, onRemove }: SelectedCardProps): ReactElement 
       </View>
     </Touchable>
   );
-}
+});
 
 function EmptySlot(): ReactElement {
   return <View className="m-[5px] h-[38px] w-[38px] shrink rounded-xl border border-dashed border-figure" />;

@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo } from "react";
 import { View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 
 import { Button } from "@/components/button";
 import type { AccessibilityAction } from "@/components/card/card-pressable";
@@ -7,9 +8,10 @@ import { Notice } from "@/components/notice";
 import { ScreenFooter } from "@/components/screen/screen-footer";
 import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { useLayout } from "@/design-system/layout";
+import { getCurrentSelections } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
 import type { Step } from "@/domain/steps";
-import { canGoForward } from "@/domain/turns";
+import { canGoForward, getPositionKey } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
 
@@ -23,9 +25,35 @@ interface StepFooterProps {
   onRemove: (selection: Selection) => void;
 }
 
-export function StepFooter({ step, notice, forwardAction, onRemove }: StepFooterProps): ReactElement {
-  const { t } = useTranslator();
+interface FooterContentProps extends StepFooterProps {
+  selections?: Selection[];
+  isStepComplete?: boolean;
+}
+
+/** Follows a card tap in a background render, so that the tapped card is painted first. */
+export function StepFooter(props: StepFooterProps): ReactElement {
+  const positionKey = useDraft(getPositionKey);
+  const selections = useDraft(useShallow(getCurrentSelections));
   const isStepComplete = useDraft(canGoForward);
+  const current = useMemo(
+    () => ({ positionKey, selections, isStepComplete }),
+    [positionKey, selections, isStepComplete],
+  );
+  const deferred = useDeferredValue(current);
+  // A new turn must never show the previous person's cards.
+  const shown = deferred.positionKey === positionKey ? deferred : current;
+  return <FooterContent {...props} selections={shown.selections} isStepComplete={shown.isStepComplete} />;
+}
+
+const FooterContent = memo(function FooterContent({
+  step,
+  notice,
+  selections = [],
+  isStepComplete,
+  forwardAction,
+  onRemove,
+}: FooterContentProps): ReactElement {
+  const { t } = useTranslator();
   const isKeyboardVisible = useIsKeyboardVisible();
   const hasSelectionBar = step > 1 && !isKeyboardVisible;
   const isOneRow = useLayout().isTablet && hasSelectionBar;
@@ -35,7 +63,7 @@ export function StepFooter({ step, notice, forwardAction, onRemove }: StepFooter
       <View className={isOneRow ? "flex-row items-center justify-between gap-6" : "gap-2"}>
         {hasSelectionBar && (
           <View className={isOneRow ? "max-w-[400px] flex-1 pt-1" : ""}>
-            <SelectionBar step={step} onRemove={onRemove} />
+            <SelectionBar step={step} selections={selections} onRemove={onRemove} />
           </View>
         )}
         <View className={isOneRow ? "min-w-[280px]" : ""}>
@@ -49,4 +77,4 @@ export function StepFooter({ step, notice, forwardAction, onRemove }: StepFooter
       </View>
     </ScreenFooter>
   );
-}
+});

@@ -47,7 +47,7 @@ describe.each(DECKS)("the %s deck", (deck) => {
   });
 
   test(deck === "phrase" ? "has no glyphs" : "has a distinct glyph for each card", () => {
-    const glyphs = new Set(cards.flatMap(({ glyph }) => glyph ?? []));
+    const glyphs = new Set(cards.flatMap(({ getGlyph }) => getGlyph?.() ?? []));
     expect(glyphs.size).toBe(deck === "phrase" ? 0 : cardCount);
   });
 

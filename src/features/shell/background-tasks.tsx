@@ -1,15 +1,24 @@
 import { useCalendars } from "expo-localization";
-import { useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { AppState } from "react-native";
 
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";
 
-/** Lets the first screen paint before history is read. */
-const HISTORY_LOAD_DELAY_MS = 250;
+/** Lets the first screen paint before the tasks load their modules, call the system and read history. */
+const START_DELAY_MS = 250;
 
 /** Starts the work that no screen waits for. */
-export function BackgroundTasks(): null {
+export function BackgroundTasks(): ReactElement | null {
+  const [isStarted, setIsStarted] = useState(false);
+  useEffect(() => {
+    const timeout = setTimeout(() => setIsStarted(true), START_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return isStarted ? <StartedTasks /> : null;
+}
+
+function StartedTasks(): null {
   const { history, reminders, services } = useStores();
   const { language } = useTranslator();
   const [{ timeZone }] = useCalendars();
@@ -18,8 +27,7 @@ export function BackgroundTasks(): null {
     // A receiving app may read a shared file long after the share call resolves, so files stay until now.
     // After a failure the next launch purges them.
     services.fileSharer.purgeCache().catch(() => undefined);
-    const timeout = setTimeout(() => void history.loadRemaining(), HISTORY_LOAD_DELAY_MS);
-    return () => clearTimeout(timeout);
+    void history.loadRemaining();
   }, [history, services]);
 
   // A notification's text and time zone are fixed when it is scheduled, and the permission can be revoked.
