@@ -25,7 +25,9 @@ export const test = baseTest.extend<Fixtures>({
   pageMonitor: [
     async ({ page, baseURL }, provide) => {
       const problems: string[] = [];
-      page.on("pageerror", (error) => problems.push(`uncaught exception at ${page.url()}: ${error.message}`));
+      page.on("pageerror", (error) =>
+        problems.push(`uncaught exception at ${page.url()}: ${error.stack ?? error.message}`),
+      );
       page.on("console", (message) => {
         const isProblem = message.type() === "error" || message.type() === "warning";
         if (isProblem && !EXPECTED_CONSOLE_PATTERNS.some((pattern) => pattern.test(message.text()))) {
