@@ -19,11 +19,7 @@ export interface Scene extends LaunchOptions {
 export async function openScene(app: AppDriver, scene: Scene): Promise<void> {
   const { path, sample, fault, permission, prepare, marker } = scene;
   await app.launch({ path, sample, fault, permission });
-  if (prepare !== undefined) {
-    // react-native-web calls `onLayout` a task late, and FlashList throws if its list has shrunk meanwhile.
-    await app.waitUntilIdle();
-    await prepare(app);
-  }
+  await prepare?.(app);
   const markerLocator = typeof marker === "string" ? app.getMessage(marker) : marker(app);
   await expect(markerLocator).toBeVisible();
   await app.waitUntilIdle();
