@@ -56,11 +56,7 @@ function createDataEntries(name: string, language: Language): Entry[] {
 }
 
 /** One individual session a day up to today, and `fullCount` eight-person sessions spread over the same days. */
-export function createHistoryEntries(
-  individualCount: number,
-  fullCount: number,
-  language: Language,
-): Entry[] {
+function createHistoryEntries(individualCount: number, fullCount: number, language: Language): Entry[] {
   const individualSessions = Array.from({ length: individualCount }, (_, index) =>
     createTypicalSession({ seed: index, completedAt: getPastDate(index), language }),
   );
@@ -71,12 +67,12 @@ export function createHistoryEntries(
   return [...individualSessions, ...fullSessions].map(createSessionEntry);
 }
 
-export function createSessionEntry(session: CompletedSession): Entry {
+function createSessionEntry(session: CompletedSession): Entry {
   return [getSessionKey(session), encodeDocument(session)];
 }
 
 /** The draft keeps the selections of `session` up to and including `position`. */
-export function createDraftEntry(session: Session, position: string): Entry {
+function createDraftEntry(session: Session, position: string): Entry {
   const screen = position === "board" || position === "participants" ? position : "step";
   const currentStep = (screen === "step" ? Number(position) : screen === "board" ? 7 : 1) as Step;
   const draft: Draft = {

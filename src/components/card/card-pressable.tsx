@@ -1,11 +1,10 @@
 import { type ReactElement, type ReactNode } from "react";
 import { Pressable, type Role } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 
 import { PRESS_DURATION_MS, PRESSED_SCALE } from "@/design-system/motion";
 
-const LONG_PRESS_DURATION_MS = 450;
+import { LONG_PRESS_DURATION_MS } from "./long-press-area";
 
 export interface AccessibilityAction {
   name: string;
@@ -17,10 +16,8 @@ interface CardPressableProps {
   label: string;
   role: Role;
   isChecked?: boolean;
-  cardId: string;
-  /** Runs on a long press, and as an accessibility action for people who cannot long-press. */
-  longPressAction: AccessibilityAction;
-  extraAction?: AccessibilityAction;
+  /** For screen readers, which cannot long-press. */
+  actions: AccessibilityAction[];
   onPress: () => void;
   children: ReactNode;
 }
@@ -29,43 +26,33 @@ export function CardPressable({
   label,
   role,
   isChecked,
-  cardId,
-  longPressAction,
-  extraAction,
+  actions,
   onPress,
   children,
 }: CardPressableProps): ReactElement {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-  const longPress = Gesture.LongPress()
-    .minDuration(LONG_PRESS_DURATION_MS)
-    .runOnJS(true)
-    .withTestId(cardId)
-    .onStart(longPressAction.run);
-  const actions = extraAction ? [longPressAction, extraAction] : [longPressAction];
 
   return (
-    <GestureDetector gesture={longPress} touchAction="pan-y">
-      <Animated.View style={[{ flexGrow: 1 }, animatedStyle]}>
-        <Pressable
-          role={role}
-          aria-label={label}
-          aria-checked={isChecked}
-          accessibilityActions={actions.map(({ name, label: actionLabel }) => ({ name, label: actionLabel }))}
-          className="grow rounded-card"
-          delayLongPress={LONG_PRESS_DURATION_MS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions.find(({ name }) => name === nativeEvent.actionName)?.run()
-          }
-          onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: PRESS_DURATION_MS }))}
-          onPressOut={() => scale.set(withTiming(1, { duration: PRESS_DURATION_MS }))}
-          onPress={onPress}
-          // The gesture above runs the action. Without a handler here, the release would also count as a press.
-          onLongPress={() => undefined}
-        >
-          {children}
-        </Pressable>
-      </Animated.View>
-    </GestureDetector>
+    <Animated.View style={[{ flexGrow: 1 }, animatedStyle]}>
+      <Pressable
+        role={role}
+        aria-label={label}
+        aria-checked={isChecked}
+        accessibilityActions={actions.map(({ name, label: actionLabel }) => ({ name, label: actionLabel }))}
+        className="grow rounded-card"
+        delayLongPress={LONG_PRESS_DURATION_MS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ name }) => name === nativeEvent.actionName)?.run()
+        }
+        onPressIn={() => scale.set(withTiming(PRESSED_SCALE, { duration: PRESS_DURATION_MS }))}
+        onPressOut={() => scale.set(withTiming(1, { duration: PRESS_DURATION_MS }))}
+        onPress={onPress}
+        // `LongPressArea` handles the long press. Without a handler here, the release would also count as a press.
+        onLongPress={() => undefined}
+      >
+        {children}
+      </Pressable>
+    </Animated.View>
   );
 }

@@ -11,6 +11,7 @@ import { useTranslator } from "@/i18n/use-translator";
 import { getArtwork } from "./card-appearance";
 import { CardArtwork } from "./card-artwork";
 import { type AccessibilityAction, CardPressable } from "./card-pressable";
+import { LongPressArea } from "./long-press-area";
 import { PhraseFace } from "./phrase-face";
 import { useCardPin } from "./use-card-pin";
 
@@ -42,18 +43,16 @@ export function CardTile({
     card.deck === "phrase" ? "border-transparent bg-transparent" : "border-border bg-surface";
   return (
     <CardPressable
-      cardId={card.id}
       role={role}
       label={isPinned ? `${label} ${t("cards.pinnedState")}` : label}
       isChecked={isSelected}
-      longPressAction={pinAction}
-      extraAction={extraAction}
+      actions={extraAction ? [pinAction, extraAction] : [pinAction]}
       onPress={() => onPress(card)}
     >
       <View
         className={`grow rounded-card border-2 ${isSelected ? "border-text bg-surfaceSelected" : idleClasses}`}
       >
-        <CardFace card={card} />
+        <PinnableFace card={card} onLongPress={pinAction.run} />
         {isPinned && <Badge icon="bookmark" color={hues.gold.light} className="left-2.5" />}
         {isSelected && <Badge icon="checkmark" color={colors.text} className="right-2.5" />}
       </View>
@@ -61,7 +60,21 @@ export function CardTile({
   );
 }
 
-const CardFace = memo(function CardFace({ card }: { card: Card }): ReactElement {
+interface PinnableFaceProps {
+  card: Card;
+  onLongPress: () => void;
+}
+
+/** Memoized, so that selecting the card renders only its border and badge. */
+const PinnableFace = memo(function PinnableFace({ card, onLongPress }: PinnableFaceProps): ReactElement {
+  return (
+    <LongPressArea testId={card.id} onLongPress={onLongPress}>
+      <CardFace card={card} />
+    </LongPressArea>
+  );
+});
+
+function CardFace({ card }: { card: Card }): ReactElement {
   const { language } = useTranslator();
   const { hasCompactCardLabels, isTablet } = useLayout();
   if (card.deck === "phrase") {
@@ -82,7 +95,7 @@ const CardFace = memo(function CardFace({ card }: { card: Card }): ReactElement 
       </AppText>
     </View>
   );
-});
+}
 
 function Badge({
   icon,

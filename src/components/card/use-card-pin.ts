@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { useStore } from "zustand";
 
 import { announceMessage } from "@/components/accessibility";
@@ -23,13 +23,13 @@ export function useCardPin(
   const [badgedCardId, setBadgedCardId] = useState<string>();
   const isPinned = isPinHidden ? badgedCardId === card.id : pin !== undefined;
 
-  function togglePin(): void {
+  const togglePin = useCallback(() => {
     if (isPinHidden) setBadgedCardId(isPinned ? undefined : card.id);
     else pins.setPinned(card.id, !isPinned, sessionId);
     triggerHaptic();
     const messageKey = isPinned ? "cards.unpinnedAnnouncement" : "cards.pinnedAnnouncement";
     announceMessage(t(messageKey, { card: card.label[language] }));
-  }
+  }, [card, isPinHidden, isPinned, language, pins, sessionId, t]);
 
   return {
     isPinned,
