@@ -18,7 +18,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
   useAnnouncement(title);
   return (
-    <View className="w-full max-w-[360px] items-center gap-2 self-center py-6">
+    <View className="w-full max-w-[360px] items-center gap-2 self-center px-2 py-6">
       <View className="mb-2 rounded-pill bg-primary/5 p-3">
         <View className="rounded-pill bg-primary/10 p-5">
           <Icon name={icon} size={32} color={colors.primary} />

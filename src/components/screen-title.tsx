@@ -22,7 +22,7 @@ export function ScreenTitle({
 }: ScreenTitleProps): ReactElement {
   const headingRef = useInitialFocus();
   const { isCompact, isTablet } = useLayout();
-  const alignment = isCentered ? "max-w-[420px] self-center text-center" : "";
+  const alignment = isCentered ? "max-w-[360px] self-center text-center" : "";
   return (
     <View className="gap-1.5">
       <AppText

@@ -36,16 +36,19 @@ export function PhoneNumberPanel({
         </AppText>
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <AppText selectable variant="title">
+        {/* The number takes the spare width; a button that wraps onto its own line fills that line. */}
+        <AppText selectable variant="title" className="grow-[100]">
           {phoneNumber}
         </AppText>
-        <Button
-          label={t("help.call")}
-          accessibleName={t("help.callNumber", { name, number: phoneNumber })}
-          icon="call"
-          variant={isEmergency ? "danger" : "primary"}
-          onPress={dialing.run}
-        />
+        <View className="grow">
+          <Button
+            label={t("help.call")}
+            accessibleName={t("help.callNumber", { name, number: phoneNumber })}
+            icon="call"
+            variant={isEmergency ? "danger" : "primary"}
+            onPress={dialing.run}
+          />
+        </View>
       </View>
       {dialing.hasFailed && <Notice message={t("help.dialFailed", { number: phoneNumber })} />}
     </Panel>

@@ -27,7 +27,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
       role="group"
       collapsable={false}
       aria-label={t("reminders.weekdays")}
-      className="flex-row flex-wrap justify-center"
+      className="flex-row flex-wrap justify-center pt-1"
     >
       {orderedWeekdays.map((weekday) => {
         const isChecked = weekdays.includes(weekday);
