@@ -101,6 +101,11 @@ export class SessionRepository {
       if (key === undefined) return;
       // A draft left over from an interrupted Save would bring the session back at the next launch.
       const storedDraft = await readDocument(this.storage, DOCUMENT_KEYS.draft, draftSchema);
+      if (storedDraft.status === "failed") {
+        throw new Error(
+          `Cannot delete sessionId=${sessionId}: the draft could not be read and may be a copy of it.`,
+        );
+      }
       if (storedDraft.status === "valid" && storedDraft.value.id === sessionId) {
         await this.storage.remove(DOCUMENT_KEYS.draft);
       }

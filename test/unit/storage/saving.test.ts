@@ -162,6 +162,12 @@ describe("a draft left behind by Save", () => {
     expect(getUserData(await restartStores(stores)).draft).toMatchObject({ screen: "board" });
   });
 
+  test("prevents the deletion of its session while it cannot be read", async () => {
+    stores.services.storage.failReads((key) => key === "draft");
+    await expect(stores.history.deleteSession(getUserData(stores).sessions[0]!.id)).rejects.toThrow();
+    expect(getUserData(stores).sessions).toHaveLength(1);
+  });
+
   test("is deleted with its session", async () => {
     await stores.history.deleteSession(getUserData(stores).sessions[0]!.id);
     expect(stores.services.storage.entries.size).toBe(0);
