@@ -16,12 +16,8 @@ export function getSessionKey({ completedAt, completedLocalDate, id }: Completed
   return `${SESSION_KEY_PREFIX}${completedAt}/${completedLocalDate}/${id}`;
 }
 
-/** Returns the session keys among `keys`, newest first. */
-export function sortSessionKeys(keys: readonly string[]): string[] {
-  return keys
-    .filter((key) => key.startsWith(SESSION_KEY_PREFIX))
-    .sort()
-    .reverse();
+export function isSessionKey(key: string): boolean {
+  return key.startsWith(SESSION_KEY_PREFIX);
 }
 
 export function getCompletionFromKey(sessionKey: string): Completion {

@@ -14,7 +14,7 @@ import {
   getRecoveryKeyPrefix,
   getSessionIdFromKey,
   getSessionKey,
-  sortSessionKeys,
+  isSessionKey,
 } from "./keys";
 import { completedSessionSchema, draftSchema } from "./schemas";
 import type { TaskQueue } from "./task-queue";
@@ -35,14 +35,14 @@ export class SessionRepository {
   /** Replaces the known keys with the stored ones. Rejects if they cannot be listed. */
   readKeys(): Promise<void> {
     return this.writeQueue.run(async () => {
-      const keys = sortSessionKeys(await this.storage.listKeys());
+      const keys = (await this.storage.listKeys()).filter(isSessionKey);
       this.keysById = new Map(keys.map((key) => [getSessionIdFromKey(key), key]));
     });
   }
 
   /** Returns the known keys, newest first. */
   getKeys(): string[] {
-    return sortSessionKeys([...this.keysById.values()]);
+    return [...this.keysById.values()].sort().reverse();
   }
 
   findKey(sessionId: string): string | undefined {
