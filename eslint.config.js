@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 const typescriptEslint = require("typescript-eslint");
 
@@ -23,6 +23,8 @@ const DEVELOPMENT_IMPORTS = {
 
 const PARENT_IMPORTS = { regex: "^\\.\\./", message: "Import other directories through the @/ alias." };
 
+const STORAGE_IMPORTS = { group: ["@/storage/*"], message: "Screens reach storage through src/store." };
+
 const NON_DOMAIN_IMPORTS = {
   regex: "^(react|expo|zustand|@react|@expo)",
   message: "src/domain holds pure rules and must not import React, Expo or storage.",
@@ -36,6 +38,7 @@ function createLayerConfig(layer, layerIndex) {
       message: `src/${layer} must not import a layer above it.`,
     });
   }
+  if (layerIndex < LAYERS.indexOf("store")) patterns.push(STORAGE_IMPORTS);
   if (layer === "domain") patterns.push(NON_DOMAIN_IMPORTS);
   return { files: [`src/${layer}/**`], rules: { "no-restricted-imports": ["error", { patterns }] } };
 }
@@ -43,6 +46,19 @@ function createLayerConfig(layer, layerIndex) {
 module.exports = defineConfig(
   globalIgnores(["**/dist", "**/.expo", "android", "ios", "screenshots", "test-results"]),
   expoConfig,
+  {
+    rules: {
+      "import/order": [
+        "error",
+        {
+          groups: ["builtin", "external", "internal", "parent", ["sibling", "index"]],
+          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          "newlines-between": "always",
+          alphabetize: { order: "asc" },
+        },
+      ],
+    },
+  },
   {
     files: ["*.js", "dev/*.js", "plugins/**"],
     languageOptions: { globals: globals.node },

@@ -3,7 +3,6 @@ const UNTRANSPILED_PACKAGES = [
   "@react-native[^/]*",
   "expo[^/]*",
   "@expo[^/]*",
-
   "nativewind",
   "phosphor-react-native",
   "standard-navigation",

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
 import { colors } from "@/design-system/tokens";
-import { STEP_BY_DECK } from "@/domain/steps";
+import { isCardStep, STEP_BY_DECK } from "@/domain/steps";
 import { BackgroundTasks } from "@/features/shell/background-tasks";
 import { RecoveryScreen } from "@/features/shell/recovery-screen";
 import { UiProvider } from "@/features/shell/ui-provider";
@@ -19,7 +19,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 
 export default function RootLayout(): ReactElement {
   const isAcknowledged = useStore(useStores().preferences, ({ value }) => value.disclaimerAcknowledged);
-  const isAtCardStep = useDraft((draft) => draft.screen === "step" && draft.currentStep > 1) ?? false;
+  const isAtCardStep = useDraft((draft) => draft.screen === "step" && isCardStep(draft.currentStep)) ?? false;
   const isAtPhraseStep =
     useDraft((draft) => draft.screen === "step" && draft.currentStep === STEP_BY_DECK.phrase) ?? false;
   return (

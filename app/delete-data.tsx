@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/button";
+import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFooter } from "@/components/screen/screen-footer";
@@ -8,7 +9,6 @@ import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
 import { ScreenTitle } from "@/components/screen-title";
 import { TextField } from "@/components/text-field";
-import { useAsyncAction } from "@/components/use-async-action";
 import { useTranslator } from "@/i18n/use-translator";
 import { deleteAllData } from "@/store/storage-actions";
 import { useStores } from "@/store/stores-provider";

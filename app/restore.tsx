@@ -1,22 +1,22 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
+import { useAsyncAction } from "@/components/hooks/use-async-action";
+import { useNavigateBack } from "@/components/hooks/use-navigate-back";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
 import { ScreenTitle } from "@/components/screen-title";
-import { useAsyncAction } from "@/components/use-async-action";
-import { useNavigateBack } from "@/components/use-navigate-back";
 import { RestoreStatus } from "@/features/settings/restore-status";
 import { useRestore } from "@/features/settings/use-restore";
 import { useTranslator } from "@/i18n/use-translator";
-import { isRestorePlanEmpty } from "@/store/export-actions";
+import { isRestorePlanEmpty } from "@/store/restore-actions";
 
 export default function RestoreScreen(): ReactElement {
   const { t } = useTranslator();
   const navigateBack = useNavigateBack();
-  const { state, chooseFile, restorePlan } = useRestore();
+  const { state, chooseFile, applyPlan } = useRestore();
   const choosingFile = useAsyncAction(chooseFile);
   const isBusy = choosingFile.isRunning || state.stage === "restoring";
   const plan = state.stage === "preview" && !isRestorePlanEmpty(state.plan) ? state.plan : undefined;
@@ -27,7 +27,7 @@ export default function RestoreScreen(): ReactElement {
         <RestoreStatus state={state} />
       </ScreenBody>
       <ScreenFooter>
-        {plan && <Button label={t("restore.action")} onPress={() => void restorePlan(plan)} />}
+        {plan && <Button label={t("restore.action")} onPress={() => void applyPlan(plan)} />}
         {state.stage === "done" ? (
           <Button label={t("common.done")} onPress={navigateBack} />
         ) : (

@@ -1,11 +1,10 @@
 // Must be the first import, so that Fast Refresh works in the browser.
 import "@expo/metro-runtime";
 
-import { Platform } from "react-native";
-
 import { colors } from "@/design-system/tokens";
 import { registerApp } from "@/register-app";
 import { createDeviceServices } from "@/services/device/create-device-services";
+import { Platform } from "react-native";
 
 import { createBrowserServices } from "./stand-ins/create-browser-services";
 import { installBrowserApis } from "./stand-ins/install-browser-apis";

@@ -13,12 +13,12 @@ import { PracticeSummary } from "@/features/home/practice-summary";
 import { StartButton } from "@/features/home/start-button";
 import { Welcome } from "@/features/home/welcome";
 import { useTranslator } from "@/i18n/use-translator";
-import { useDraft, useHistory } from "@/store/stores-provider";
+import { useHasDraft, useHistory } from "@/store/stores-provider";
 
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslator();
   const { isWide, isTablet, isShort } = useLayout();
-  const hasDraft = useDraft(() => true) ?? false;
+  const hasDraft = useHasDraft();
   const hasSessions = useHistory(({ sessionKeys }) => sessionKeys.length > 0);
   const isEmpty = !hasDraft && !hasSessions;
   const hasTwoColumns = isWide && hasSessions;

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { useNavigateBack } from "@/components/hooks/use-navigate-back";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
-import { useNavigateBack } from "@/components/use-navigate-back";
 import type { CompletedSession } from "@/domain/session";
 import { DeleteSessionButton } from "@/features/board/delete-session-button";
 import { MissingSessionScreen } from "@/features/board/missing-session-screen";
-import { TitledBoard } from "@/features/board/titled-board";
 import { ShareButton } from "@/features/board/share-button";
+import { TitledBoard } from "@/features/board/titled-board";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useCompletedSession, useStores } from "@/store/stores-provider";
 

@@ -7,5 +7,5 @@ import { CardDetail } from "@/features/cards/card-detail";
 
 export default function CardScreen(): ReactElement {
   const card = findCard(useLocalSearchParams<{ id: string }>().id);
-  return card?.group ? <CardDetail card={card} group={card.group} /> : <NotFoundScreen subject="recovery" />;
+  return card?.group ? <CardDetail card={card} group={card.group} /> : <NotFoundScreen />;
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { PhraseFace } from "@/components/card/phrase-face";
+import { useAutosavedText } from "@/components/hooks/use-autosaved-text";
 import { ScreenTitle } from "@/components/screen-title";
 import { TextField } from "@/components/text-field";
-import { useAutosavedText } from "@/components/use-autosaved-text";
 import { getCurrentSelections, setCustomPhrase } from "@/domain/selections";
 import { MAX_TEXT_LENGTHS } from "@/domain/session";
 import { isBlank } from "@/domain/text";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { useToday } from "@/components/use-today";
+import { useToday } from "@/components/hooks/use-today";
 import { MissingSessionScreen } from "@/features/board/missing-session-screen";
 import { SharePreview } from "@/features/share/share-preview";
 import { useCompletedSession, useDraft } from "@/store/stores-provider";

@@ -1,6 +1,5 @@
-import { toBlob } from "html-to-image";
-
 import type { ImageCapturer } from "@/services/services";
+import { toBlob } from "html-to-image";
 
 /** The pixel ratio of current phones, so that the PNG has the dimensions that a device produces. */
 const PIXEL_RATIO = 3;

@@ -1,6 +1,7 @@
 import type { Services } from "@/services/services";
 
 import { createSampleEntries } from "../samples/create-sample-entries";
+
 import { createBrowserFilePicker } from "./browser-file-picker";
 import { createBrowserFileSharer } from "./browser-file-sharer";
 import { createBrowserImageCapturer } from "./browser-image-capturer";

@@ -1,4 +1,5 @@
 import type { AppDriver } from "../support/app-driver";
+
 import { SAMPLE_IDS, type Scene } from "./scene";
 
 const SAVED_BOARD_PATH = `/board/${SAMPLE_IDS.individual}`;

@@ -1,4 +1,5 @@
 import type { AppDriver } from "../support/app-driver";
+
 import { NO_MATCH_QUERY, type Scene } from "./scene";
 
 const CARD_SCENES: Scene[] = [

@@ -1,5 +1,6 @@
 import type { AppDriver } from "../support/app-driver";
 import { createExportFile } from "../support/export-file";
+
 import type { Scene } from "./scene";
 
 /** More than two write batches. */

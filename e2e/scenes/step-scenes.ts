@@ -1,6 +1,7 @@
 import { CARD_STEPS, DECK_BY_STEP } from "@/domain/steps";
 
 import type { AppDriver } from "../support/app-driver";
+
 import { NO_MATCH_QUERY, type Scene } from "./scene";
 
 const SETUP_SCENES: Scene[] = [

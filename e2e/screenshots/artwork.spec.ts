@@ -8,6 +8,7 @@ import { SAMPLE_IDS } from "../scenes/scene";
 import { showWholeDeck, TALL_VIEWPORT_HEIGHT } from "../support/decks";
 import { LOCALES } from "../support/devices";
 import { test } from "../support/fixtures";
+
 import { getOutputPath, SELECTED_LANGUAGES } from "./filters";
 
 /** The grid has its maximum column count at this width. */

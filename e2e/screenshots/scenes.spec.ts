@@ -3,6 +3,7 @@ import { openScene, type Scene } from "../scenes/scene";
 import type { AppDriver } from "../support/app-driver";
 import { LOCALES, VIEWPORTS } from "../support/devices";
 import { test } from "../support/fixtures";
+
 import { calculateSheetGrid, type Capture, writeContactSheet } from "./contact-sheet";
 import { getOutputPath, SELECTED_LANGUAGES, SELECTED_VIEWPORT_NAMES } from "./filters";
 

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { colors } from "@/design-system/tokens";
 
-import { useAnnouncement } from "./accessibility";
 import { AppText } from "./app-text";
+import { useAnnouncement } from "./hooks/accessibility";
 import { Icon, type IconName } from "./icon";
 
 interface EmptyStateProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { useAnnouncement } from "./accessibility";
 import { AppText } from "./app-text";
+import { useAnnouncement } from "./hooks/accessibility";
 
 export function FieldError({ message }: { message: string }): ReactElement {
   useAnnouncement(message);

@@ -6,14 +6,15 @@ import { Button } from "./button";
 import { EmptyState } from "./empty-state";
 
 interface NoMatchStateProps {
-  subject: "cards" | "history";
+  title: string;
+  body: string;
   onClear: () => void;
 }
 
-export function NoMatchState({ subject, onClear }: NoMatchStateProps): ReactElement {
+export function NoMatchState({ title, body, onClear }: NoMatchStateProps): ReactElement {
   const { t } = useTranslator();
   return (
-    <EmptyState icon="search-outline" title={t(`${subject}.noMatchTitle`)} body={t(`${subject}.noMatchBody`)}>
+    <EmptyState icon="search-outline" title={title} body={body}>
       <Button label={t("common.clearSearch")} variant="outline" onPress={onClear} />
     </EmptyState>
   );

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { useLayout } from "@/design-system/layout";
 
-import { useInitialFocus } from "./accessibility";
 import { AppText } from "./app-text";
+import { useInitialFocus } from "./hooks/accessibility";
 
 interface ScreenTitleProps {
   title: string;

@@ -8,7 +8,7 @@ import { useTranslator } from "@/i18n/use-translator";
 
 import { AppText } from "./app-text";
 import { FieldError } from "./field-error";
-import type { TextInputState } from "./use-autosaved-text";
+import type { TextInputState } from "./hooks/use-autosaved-text";
 
 /** A multiline field scrolls inside a fixed height that fits above the keyboard, so its caret stays visible. */
 const MULTILINE_HEIGHTS = { short: 104, regular: 136 };

@@ -1,5 +1,6 @@
 import { addParticipant } from "./participants";
 import type { Draft, SessionMode } from "./session";
+import { SITUATION_STEP } from "./steps";
 import { isBlank } from "./text";
 
 /** Stored name of an individual session's implicit participant; screens show its translation. */
@@ -22,7 +23,7 @@ export function createDraft(mode: SessionMode, createdAt: string, createId: () =
     createdAt,
     updatedAt: createdAt,
     screen: isIndividual ? "step" : "participants",
-    currentStep: 1,
+    currentStep: SITUATION_STEP,
     currentParticipantId: firstParticipant.id,
     hasSeenUrgentCareNotice: false,
   };

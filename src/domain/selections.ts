@@ -1,8 +1,13 @@
 import { type Draft, getSelections, MAX_SELECTION_COUNT, type Selection, type Session } from "./session";
-import { CARD_STEPS, isSkipCardId, type Step } from "./steps";
+import { CARD_STEPS, isSkipCardId, SITUATION_STEP, type Step, STEP_BY_DECK } from "./steps";
 import { isBlank } from "./text";
 
 export type SelectionIdentity = Pick<Selection, "id" | "createdAt">;
+
+interface SelectableCard {
+  id: string;
+  hasUrgentCareNotice?: boolean;
+}
 
 export function getCurrentSelections(draft: Draft): Selection[] {
   return getSelections(draft, draft.currentStep, draft.currentParticipantId);
@@ -20,7 +25,7 @@ export function hasTypedText(selection: Selection): boolean {
 export function getRemovedSelections(draft: Draft, cardId: string): Selection[] {
   const selections = getCurrentSelections(draft);
   if (isCardSelected(draft, cardId)) return selections.filter((selection) => selection.cardId === cardId);
-  if (draft.currentStep === 7 || isSkipCardId(cardId)) return selections;
+  if (draft.currentStep === STEP_BY_DECK.phrase || isSkipCardId(cardId)) return selections;
   return selections.filter((selection) => isSkipCardId(selection.cardId));
 }
 
@@ -32,7 +37,7 @@ export function exceedsSelectionLimit(draft: Draft, cardId: string): boolean {
 }
 
 export function getSelectionLimit(step: Step): number {
-  return step === 7 ? 1 : MAX_SELECTION_COUNT;
+  return step === STEP_BY_DECK.phrase ? 1 : MAX_SELECTION_COUNT;
 }
 
 /** Returns whether every turn of `session` is within its limit and repeats no card. Empty turns are allowed. */
@@ -45,13 +50,21 @@ export function areSelectionsAllowed(session: Session): boolean {
   );
 }
 
-export function toggleSelection(draft: Draft, cardId: string, identity: SelectionIdentity): Draft {
+/** Returns whether toggling `card` selects the session's first card that can signal a medical emergency. */
+export function triggersUrgentCareNotice(draft: Draft, card: SelectableCard): boolean {
+  return (
+    card.hasUrgentCareNotice === true && !draft.hasSeenUrgentCareNotice && !isCardSelected(draft, card.id)
+  );
+}
+
+export function toggleSelection(draft: Draft, card: SelectableCard, identity: SelectionIdentity): Draft {
   const { currentStep: step, currentParticipantId: participantId } = draft;
-  if (step === 1 || exceedsSelectionLimit(draft, cardId)) return draft;
-  const removedSelections = getRemovedSelections(draft, cardId);
+  if (step === SITUATION_STEP || exceedsSelectionLimit(draft, card.id)) return draft;
+  const removedSelections = getRemovedSelections(draft, card.id);
   const selections = draft.selections.filter((selection) => !removedSelections.includes(selection));
-  if (!isCardSelected(draft, cardId)) selections.push({ ...identity, participantId, step, cardId });
-  return { ...draft, selections };
+  if (!isCardSelected(draft, card.id)) selections.push({ ...identity, participantId, step, cardId: card.id });
+  const hasSeenUrgentCareNotice = draft.hasSeenUrgentCareNotice || triggersUrgentCareNotice(draft, card);
+  return { ...draft, selections, hasSeenUrgentCareNotice };
 }
 
 export function removeSelection(draft: Draft, selectionId: string): Draft {
@@ -65,11 +78,14 @@ export function setNote(draft: Draft, selectionId: string, note: string): Draft 
 /** Makes `customText` the current participant's closing phrase. A note on the previous phrase is kept. */
 export function setCustomPhrase(draft: Draft, customText: string, identity: SelectionIdentity): Draft {
   const participantId = draft.currentParticipantId;
-  const [phrase] = getSelections(draft, 7, participantId);
+  const [phrase] = getSelections(draft, STEP_BY_DECK.phrase, participantId);
   if (phrase === undefined) {
     return {
       ...draft,
-      selections: [...draft.selections, { ...identity, participantId, step: 7, customText }],
+      selections: [
+        ...draft.selections,
+        { ...identity, participantId, step: STEP_BY_DECK.phrase, customText },
+      ],
     };
   }
   if (customText === "" && isBlank(phrase.note)) return removeSelection(draft, phrase.id);

@@ -6,6 +6,8 @@ export type Step = (typeof STEPS)[number];
 export type CardStep = (typeof CARD_STEPS)[number];
 export type Deck = (typeof DECKS)[number];
 
+export const SITUATION_STEP = 1;
+
 export const STEP_BY_DECK = {
   feeling: 2,
   sensation: 3,
@@ -23,6 +25,10 @@ export const DECK_BY_STEP = {
   6: "resource",
   7: "phrase",
 } as const satisfies Record<CardStep, Deck>;
+
+export function isCardStep(step: Step): step is CardStep {
+  return step !== SITUATION_STEP;
+}
 
 /** Returns the id of the deck's "I can't say right now" card, which completes a step on its own. */
 export function getSkipCardId(deck: Deck): string {

@@ -1,7 +1,7 @@
 import { isParticipantListValid, removeUnusedParticipants } from "./participants";
 import { getSelectionLimit } from "./selections";
 import { type Draft, getSelections } from "./session";
-import { CARD_STEPS } from "./steps";
+import { CARD_STEPS, SITUATION_STEP, STEP_BY_DECK } from "./steps";
 import { isBlank } from "./text";
 
 /** One screen of the flow: the participant list, the situation, one participant's turn at a step, or the board. */
@@ -10,7 +10,7 @@ type Position = Pick<Draft, "screen" | "currentStep" | "currentParticipantId">;
 /** Returns a string that differs between any two positions of a draft. */
 export function getPositionKey({ screen, currentStep, currentParticipantId }: Position): string {
   if (screen !== "step") return screen;
-  return currentStep === 1 ? "situation" : `${currentStep}/${currentParticipantId}`;
+  return currentStep === SITUATION_STEP ? "situation" : `${currentStep}/${currentParticipantId}`;
 }
 
 export function canGoForward(draft: Draft): boolean {
@@ -59,13 +59,13 @@ function listPositions({ mode, participants, currentParticipantId }: Draft): Pos
   const firstId = participants[0]?.id ?? currentParticipantId;
   const positions: Position[] = [];
   if (mode === "collective")
-    positions.push({ screen: "participants", currentStep: 1, currentParticipantId: firstId });
-  positions.push({ screen: "step", currentStep: 1, currentParticipantId: firstId });
+    positions.push({ screen: "participants", currentStep: SITUATION_STEP, currentParticipantId: firstId });
+  positions.push({ screen: "step", currentStep: SITUATION_STEP, currentParticipantId: firstId });
   for (const currentStep of CARD_STEPS) {
     for (const { id } of participants)
       positions.push({ screen: "step", currentStep, currentParticipantId: id });
   }
-  positions.push({ screen: "board", currentStep: 7, currentParticipantId: firstId });
+  positions.push({ screen: "board", currentStep: STEP_BY_DECK.phrase, currentParticipantId: firstId });
   return positions;
 }
 
@@ -73,7 +73,7 @@ function listPositions({ mode, participants, currentParticipantId }: Draft): Pos
 function isPositionComplete(draft: Draft, { screen, currentStep, currentParticipantId }: Position): boolean {
   if (screen === "board") return false;
   if (screen === "participants") return isParticipantListValid(draft.participants);
-  if (currentStep === 1) return !isBlank(draft.title);
+  if (currentStep === SITUATION_STEP) return !isBlank(draft.title);
   const selections = getSelections(draft, currentStep, currentParticipantId);
   return (
     selections.length >= 1 &&

@@ -1,5 +1,6 @@
 import type { Pin } from "@/domain/pins";
 import type { CompletedSession, Draft, Session } from "@/domain/session";
+import { STEP_BY_DECK } from "@/domain/steps";
 
 import { SCHEMA_VERSION } from "./schemas";
 
@@ -44,7 +45,7 @@ function toCompletedRecord(session: CompletedSession): object {
   return {
     ...toSessionRecord(session),
     status: "completed",
-    currentStep: 7,
+    currentStep: STEP_BY_DECK.phrase,
     completedAt,
     completedLocalDate,
   };

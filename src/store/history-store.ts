@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { CompletedSession } from "@/domain/session";
+import { getCompletionFromKey } from "@/storage/keys";
 import { SessionRepository } from "@/storage/session-repository";
 import { createTaskQueue } from "@/storage/task-queue";
 import { splitIntoBatches, yieldToEventLoop } from "@/storage/time-slices";
@@ -33,6 +34,11 @@ export interface HistoryStore extends StoreApi<HistoryState> {
   addSessions(sessions: CompletedSession[], onProgress?: (writtenCount: number) => void): Promise<void>;
   deleteSession(sessionId: string): Promise<void>;
   reset(): void;
+}
+
+/** Returns the local date of every completed session, whether it has been read or not. */
+export function getCompletedLocalDates(sessionKeys: HistoryState["sessionKeys"]): string[] {
+  return sessionKeys.map((key) => getCompletionFromKey(key).completedLocalDate);
 }
 
 export function createHistoryStore({ storage, writeQueue }: StorageContext): HistoryStore {

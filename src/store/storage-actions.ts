@@ -28,6 +28,13 @@ export async function retryAllReads(stores: Stores): Promise<void> {
   await stores.reminders.reschedule();
 }
 
+/** Reads every session and retries the documents. Rejects if the stored keys cannot be listed. */
+export async function readAllData(stores: Stores): Promise<void> {
+  await stores.history.loadRemaining();
+  if (stores.history.getState().hasKeyListFailed) throw new Error("The storage keys could not be listed.");
+  await retryDocuments(stores);
+}
+
 export async function discardUnreadableDocuments(stores: Stores): Promise<void> {
   await Promise.all(getDocumentStores(stores).map((store) => store.discardUnreadableValue()));
   await stores.reminders.reschedule();

@@ -37,6 +37,10 @@ export function useDraft<Selected>(selector: (draft: Draft) => Selected): Select
   return useStore(useStores().draft, ({ value }) => (value === null ? undefined : selector(value)));
 }
 
+export function useHasDraft(): boolean {
+  return useStore(useStores().draft, ({ value }) => value !== null);
+}
+
 export function useHistory<Selected>(selector: (history: HistoryState) => Selected): Selected {
   return useStore(useStores().history, selector);
 }

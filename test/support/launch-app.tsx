@@ -5,6 +5,7 @@ import { PHASE_DELAY_MS } from "@/design-system/motion";
 import { StoresProvider } from "@/store/stores-provider";
 
 import type { FakeServices } from "../fakes/create-fake-services";
+
 import {
   createDraft,
   createServices,

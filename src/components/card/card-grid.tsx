@@ -41,7 +41,11 @@ export function CardGrid({ cards, header, query, renderCard, onClearQuery }: Car
             body={t("cards.emptyPinned")}
           />
         ) : (
-          <NoMatchState subject="cards" onClear={onClearQuery} />
+          <NoMatchState
+            title={t("cards.noMatchTitle")}
+            body={t("cards.noMatchBody")}
+            onClear={onClearQuery}
+          />
         )
       }
     />

@@ -1,7 +1,7 @@
 import { useCallback, useState } from "react";
 import { useStore } from "zustand";
 
-import { announceMessage } from "@/components/accessibility";
+import { announceMessage } from "@/components/hooks/accessibility";
 import type { Card } from "@/content/card";
 import { triggerHaptic } from "@/design-system/haptics";
 import { useTranslator } from "@/i18n/use-translator";

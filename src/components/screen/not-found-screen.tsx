@@ -2,13 +2,19 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
 import { EmptyState } from "@/components/empty-state";
-import { useNavigateHome } from "@/components/use-navigate-back";
+import { useNavigateHome } from "@/components/hooks/use-navigate-back";
 import { useTranslator } from "@/i18n/use-translator";
 
 import { ScreenBody } from "./screen-body";
 import { ScreenFrame } from "./screen-frame";
 
-export function NotFoundScreen({ subject }: { subject: "board" | "recovery" }): ReactElement {
+interface NotFoundScreenProps {
+  /** The defaults describe a link that leads nowhere. */
+  title?: string;
+  body?: string;
+}
+
+export function NotFoundScreen({ title, body }: NotFoundScreenProps): ReactElement {
   const { t } = useTranslator();
   const navigateHome = useNavigateHome();
   return (
@@ -16,8 +22,8 @@ export function NotFoundScreen({ subject }: { subject: "board" | "recovery" }): 
       <ScreenBody isCentered>
         <EmptyState
           icon="compass-outline"
-          title={t(`${subject}.notFoundTitle`)}
-          body={t(`${subject}.notFoundBody`)}
+          title={title ?? t("recovery.notFoundTitle")}
+          body={body ?? t("recovery.notFoundBody")}
         >
           <Button label={t("common.goHome")} onPress={navigateHome} />
         </EmptyState>

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
 import { ScrollView, TextInput, View } from "react-native";
 
-import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
+import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 import { useLayout } from "@/design-system/layout";
 
 import { ContentColumn, type ContentWidth } from "./content-column";

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
+import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 
 import { ContentColumn, type ContentWidth } from "./content-column";
 

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { useNavigateBack } from "@/components/hooks/use-navigate-back";
 import { IconButton } from "@/components/icon-button";
-import { useNavigateBack } from "@/components/use-navigate-back";
 import { useLayout } from "@/design-system/layout";
 import { useTranslator } from "@/i18n/use-translator";
 

@@ -73,7 +73,6 @@ export function ScreenList<Item>({
         ListFooterComponent={footer}
         ListEmptyComponent={emptyState}
         contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: CONTENT_BOTTOM_PADDING }}
-
         indicatorStyle="white"
         keyboardShouldPersistTaps="handled"
       />

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { Button } from "@/components/button";
 import { ConfirmDialog } from "@/components/confirm-dialog";
+import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
-import { useAsyncAction } from "@/components/use-async-action";
 import { useTranslator } from "@/i18n/use-translator";
 
 export function DeleteSessionButton({ onDelete }: { onDelete: () => Promise<void> }): ReactElement {

@@ -12,7 +12,7 @@ import { useHistory } from "@/store/stores-provider";
 export function MissingSessionScreen(): ReactElement {
   const { t } = useTranslator();
   const isLoading = useHistory((history) => history.isLoading);
-  if (!isLoading) return <NotFoundScreen subject="board" />;
+  if (!isLoading) return <NotFoundScreen title={t("board.notFoundTitle")} body={t("board.notFoundBody")} />;
   return (
     <ScreenFrame>
       <ScreenBody header={<ScreenHeader />} isCentered>

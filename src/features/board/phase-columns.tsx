@@ -5,7 +5,7 @@ import { AppText } from "@/components/app-text";
 import { Panel } from "@/components/panel";
 import { ParticipantTag } from "@/components/participant-tag";
 import { getSelections, type Participant } from "@/domain/session";
-import { type Step, STEP_BY_DECK, STEPS } from "@/domain/steps";
+import { SITUATION_STEP, type Step, STEP_BY_DECK, STEPS } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
 
 import { useBoard } from "./board-context";
@@ -47,7 +47,7 @@ export function PhaseColumns(): ReactElement {
           <PhaseHeading step={step} isInColumn />
           {step <= revealedPhaseCount && (
             <PhaseReveal>
-              {step === 1 ? (
+              {step === SITUATION_STEP ? (
                 <AppText variant="small" tone="secondary" className="px-1">
                   {isBlank(session.description) ? session.title : session.description}
                 </AppText>

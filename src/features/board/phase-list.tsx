@@ -5,7 +5,7 @@ import { AppText } from "@/components/app-text";
 import { ParticipantTag } from "@/components/participant-tag";
 import { getColumnWidth } from "@/design-system/layout";
 import { getSelections } from "@/domain/session";
-import { type Step, STEP_BY_DECK, STEPS } from "@/domain/steps";
+import { SITUATION_STEP, type Step, STEP_BY_DECK, STEPS } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
 
 import { useBoard } from "./board-context";
@@ -43,7 +43,7 @@ const PhaseRow = memo(function PhaseRow({ step, ...props }: PhaseListProps & { s
           <View className="absolute bottom-1 left-3.5 top-9 w-0.5 rounded-pill bg-surfaceSelected" />
         )}
         <View className={`gap-1 pt-1.5 ${props.isNarrow ? "" : "pl-[42px]"} ${isLast ? "" : "pb-5"}`}>
-          {step === 1 ? (
+          {step === SITUATION_STEP ? (
             <>
               <AppText variant="title">{session.title}</AppText>
               {!isBlank(session.description) && <AppText tone="secondary">{session.description}</AppText>}

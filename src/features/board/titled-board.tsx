@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useInitialFocus } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
+import { useInitialFocus } from "@/components/hooks/accessibility";
 import { useLayout } from "@/design-system/layout";
 import type { Session } from "@/domain/session";
 import { formatLocalDate } from "@/i18n/format";

@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
+import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
-import { useAsyncAction } from "@/components/use-async-action";
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";
 

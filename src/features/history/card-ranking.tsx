@@ -38,7 +38,7 @@ export function CardRanking({ title, sessions, step }: CardRankingProps): ReactE
               label={getSelectionLabel({ cardId }, translator)}
               count={selectionCount}
               maxCount={maxCount}
-              countKey="progress.timeCount"
+              spokenCount={translator.t("progress.timeCount", { count: selectionCount })}
               hue={getArtwork(cardId).hue}
             />
           </View>

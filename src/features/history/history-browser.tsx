@@ -48,7 +48,11 @@ export function HistoryBrowser(): ReactElement {
     if (sessions.length === 0) return <EmptyHistory isProgress={isProgress} isFiltered={hasSessions} />;
     if (isProgress) return <ProgressPanels sessions={sessions} />;
     return listedSessions.length === 0 ? (
-      <NoMatchState subject="history" onClear={() => setQuery("")} />
+      <NoMatchState
+        title={t("history.noMatchTitle")}
+        body={t("history.noMatchBody")}
+        onClear={() => setQuery("")}
+      />
     ) : undefined;
   }
 

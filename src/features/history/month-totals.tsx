@@ -41,7 +41,7 @@ export function MonthTotals({ sessions }: { sessions: CompletedSession[] }): Rea
           label={capitalize(formatLocalDate(group.month, "monthYear", language))}
           count={group.sessions.length}
           maxCount={maxCount}
-          countKey="common.sessionCount"
+          spokenCount={t("common.sessionCount", { count: group.sessions.length })}
         />
       ))}
     </Panel>

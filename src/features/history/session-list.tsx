@@ -1,9 +1,9 @@
 import { type ReactElement, useCallback, useMemo } from "react";
 
+import { useToday } from "@/components/hooks/use-today";
 import { ScreenList } from "@/components/screen/screen-list";
 import { SectionLabel } from "@/components/section-label";
 import { SessionRow } from "@/components/session-row";
-import { useToday } from "@/components/use-today";
 import { useLayout } from "@/design-system/layout";
 import { groupSessionsByMonth } from "@/domain/progress";
 import type { CompletedSession } from "@/domain/session";

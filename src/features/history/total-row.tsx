@@ -11,15 +11,15 @@ interface TotalRowProps {
   label: string;
   count: number;
   maxCount: number;
-  /** Gives the count its unit for screen readers. */
-  countKey: "progress.timeCount" | "common.sessionCount";
+  /** `count` with its unit, for screen readers. */
+  spokenCount: string;
   hue?: Hue;
 }
 
-export function TotalRow({ label, count, maxCount, countKey, hue }: TotalRowProps): ReactElement {
-  const { t, language } = useTranslator();
+export function TotalRow({ label, count, maxCount, spokenCount, hue }: TotalRowProps): ReactElement {
+  const { language } = useTranslator();
   return (
-    <View accessible role="img" aria-label={`${label}: ${t(countKey, { count })}`} className="gap-1.5">
+    <View accessible role="img" aria-label={`${label}: ${spokenCount}`} className="gap-1.5">
       <View className="flex-row justify-between gap-2">
         <AppText variant="smallStrong" className="shrink">
           {label}

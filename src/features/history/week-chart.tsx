@@ -4,9 +4,9 @@ import { BarChart } from "react-native-chart-kit/v2";
 import { Rect } from "react-native-svg";
 
 import { AppText } from "@/components/app-text";
+import { useFirstWeekday } from "@/components/hooks/use-first-weekday";
+import { useToday } from "@/components/hooks/use-today";
 import { Panel } from "@/components/panel";
-import { useFirstWeekday } from "@/components/use-first-weekday";
-import { useToday } from "@/components/use-today";
 import { useLayout } from "@/design-system/layout";
 import { colors, fontFamilies, hues } from "@/design-system/tokens";
 import { countSessionsByWeek } from "@/domain/progress";

@@ -3,15 +3,14 @@ import { View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 
 import { AppText } from "@/components/app-text";
+import { useToday } from "@/components/hooks/use-today";
 import { Panel } from "@/components/panel";
 import { SessionRow } from "@/components/session-row";
-import { useToday } from "@/components/use-today";
 import { useLayout } from "@/design-system/layout";
 import { calculateStreak } from "@/domain/streak";
 import { formatCount } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
-import { getCompletionFromKey } from "@/storage/keys";
-import { RECENT_SESSION_COUNT } from "@/store/history-store";
+import { getCompletedLocalDates, RECENT_SESSION_COUNT } from "@/store/history-store";
 import { useHistory } from "@/store/stores-provider";
 
 export function PracticeSummary(): ReactElement {
@@ -20,10 +19,10 @@ export function PracticeSummary(): ReactElement {
   const today = useToday();
   const sessionKeys = useHistory((history) => history.sessionKeys);
   const recentSessions = useHistory(useShallow(({ sessions }) => sessions.slice(0, RECENT_SESSION_COUNT)));
-  const streak = useMemo(() => {
-    const localDates = sessionKeys.map((key) => getCompletionFromKey(key).completedLocalDate);
-    return calculateStreak(localDates, today);
-  }, [sessionKeys, today]);
+  const streak = useMemo(
+    () => calculateStreak(getCompletedLocalDates(sessionKeys), today),
+    [sessionKeys, today],
+  );
   return (
     <View className="gap-2">
       <View className={isLargeText ? "gap-2" : "flex-row gap-2"}>

@@ -6,13 +6,13 @@ import { Button } from "@/components/button";
 import { ConfirmDialog } from "@/components/confirm-dialog";
 import { useTranslator } from "@/i18n/use-translator";
 import { retryDocuments } from "@/store/storage-actions";
-import { useStores } from "@/store/stores-provider";
+import { useHasDraft, useStores } from "@/store/stores-provider";
 
 /** Only one draft may exist, so an existing or unreadable one has to be continued or discarded first. */
 export function StartButton({ label }: { label: string }): ReactElement {
   const { t } = useTranslator();
   const stores = useStores();
-  const hasDraft = useStore(stores.draft, ({ value }) => value !== null);
+  const hasDraft = useHasDraft();
   const isDraftUnreadable = useStore(stores.draft, ({ readProblem }) => readProblem === "failed");
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 

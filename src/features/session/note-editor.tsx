@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { getSelectionLabel } from "@/components/card/card-appearance";
 import { CardThumbnail } from "@/components/card/card-thumbnail";
+import { useAutosavedText } from "@/components/hooks/use-autosaved-text";
 import { TextField } from "@/components/text-field";
-import { useAutosavedText } from "@/components/use-autosaved-text";
 import { setNote } from "@/domain/selections";
 import { MAX_TEXT_LENGTHS, type Selection } from "@/domain/session";
 import { useTranslator } from "@/i18n/use-translator";

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { announceMessage } from "@/components/accessibility";
 import { ConfirmDialog } from "@/components/confirm-dialog";
 import { FieldError } from "@/components/field-error";
+import { announceMessage } from "@/components/hooks/accessibility";
+import { useAutosavedText } from "@/components/hooks/use-autosaved-text";
 import { IconButton } from "@/components/icon-button";
 import { ParticipantAvatar } from "@/components/participant-avatar";
 import { PlainTextInput } from "@/components/plain-text-input";
-import { useAutosavedText } from "@/components/use-autosaved-text";
 import { useLayout } from "@/design-system/layout";
 import {
   getDistinctName,

@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useAnnouncement } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { ButtonRow } from "@/components/button-row";
 import { getSelectionLabel } from "@/components/card/card-appearance";
 import { PhraseFace } from "@/components/card/phrase-face";
 import { FadeIn } from "@/components/fade-in";
+import { useAnnouncement } from "@/components/hooks/accessibility";
 import { Orb } from "@/components/orb/orb";
 import { ParticipantTag } from "@/components/participant-tag";
 import { ScreenBody } from "@/components/screen/screen-body";

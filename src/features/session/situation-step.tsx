@@ -3,10 +3,10 @@ import { View } from "react-native";
 
 import { Chip } from "@/components/chip";
 import { ChipRow } from "@/components/chip-row";
+import { useAutosavedText } from "@/components/hooks/use-autosaved-text";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenTitle } from "@/components/screen-title";
 import { TextField } from "@/components/text-field";
-import { useAutosavedText } from "@/components/use-autosaved-text";
 import { MAX_TEXT_LENGTHS } from "@/domain/session";
 import { isBlank } from "@/domain/text";
 import { useTranslator } from "@/i18n/use-translator";

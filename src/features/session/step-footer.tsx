@@ -4,13 +4,13 @@ import { useShallow } from "zustand/react/shallow";
 
 import { Button } from "@/components/button";
 import type { AccessibilityAction } from "@/components/card/card-pressable";
+import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 import { Notice } from "@/components/notice";
 import { ScreenFooter } from "@/components/screen/screen-footer";
-import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { useLayout } from "@/design-system/layout";
 import { getCurrentSelections } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
-import type { Step } from "@/domain/steps";
+import { isCardStep, type Step } from "@/domain/steps";
 import { canGoForward, getPositionKey } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
@@ -55,7 +55,7 @@ const FooterContent = memo(function FooterContent({
 }: FooterContentProps): ReactElement {
   const { t } = useTranslator();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasSelectionBar = step > 1 && !isKeyboardVisible;
+  const hasSelectionBar = isCardStep(step) && !isKeyboardVisible;
   const isOneRow = useLayout().isTablet && hasSelectionBar;
   return (
     <ScreenFooter width={isOneRow ? "wide" : "narrow"}>

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useAnnouncement } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
+import { useAnnouncement } from "@/components/hooks/accessibility";
+import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 import { IconButton } from "@/components/icon-button";
 import { ContentColumn } from "@/components/screen/content-column";
-import { useIsKeyboardVisible } from "@/components/use-is-keyboard-visible";
 import { useLayout } from "@/design-system/layout";
 import { hues, STEP_HUES } from "@/design-system/tokens";
-import type { Step } from "@/domain/steps";
+import { isCardStep, type Step } from "@/domain/steps";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
 
@@ -60,7 +60,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
       {/* On a small phone the keyboard leaves no room for more than the first row. */}
       <View className={isKeyboardVisible && !isTablet ? "hidden" : "flex gap-1"}>
         {hasIndicatorRow && <StepProgress step={step} />}
-        {step > 1 && <TurnBar />}
+        {isCardStep(step) && <TurnBar />}
       </View>
     </ContentColumn>
   );

@@ -2,11 +2,11 @@ import { type ReactElement, useMemo } from "react";
 import Animated, { FadeIn, FadeOut, LayoutAnimationConfig } from "react-native-reanimated";
 
 import { ConfirmDialog } from "@/components/confirm-dialog";
-
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { useLayout } from "@/design-system/layout";
 import { FADE_DURATION_MS } from "@/design-system/motion";
 import { STEP_HUES } from "@/design-system/tokens";
+import { SITUATION_STEP } from "@/domain/steps";
 import { getPositionKey } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
@@ -25,7 +25,7 @@ const STEP_EXITING = FadeOut.duration(FADE_DURATION_MS);
 export function StepScreen({ navigation }: { navigation: SessionNavigation }): ReactElement {
   const { t } = useTranslator();
   const { hasScrollingHeader } = useLayout();
-  const step = useDraft((draft) => draft.currentStep) ?? 1;
+  const step = useDraft((draft) => draft.currentStep) ?? SITUATION_STEP;
   const positionKey = useDraft(getPositionKey);
   const { toggleCard, removeCard, notice, removalConfirmation } = useCardSelection(positionKey);
   const forwardLabel = useForwardLabel();
@@ -44,7 +44,7 @@ export function StepScreen({ navigation }: { navigation: SessionNavigation }): R
       {/* The key gives every turn a fresh search, filter and scroll position. */}
       <LayoutAnimationConfig skipEntering skipExiting>
         <Animated.View key={positionKey} entering={STEP_ENTERING} exiting={STEP_EXITING} style={{ flex: 1 }}>
-          {step === 1 ? (
+          {step === SITUATION_STEP ? (
             <SituationStep header={scrollingHeader} />
           ) : (
             <CardStep

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { Button } from "@/components/button";
+import { useNavigateBack } from "@/components/hooks/use-navigate-back";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
-import { useNavigateBack } from "@/components/use-navigate-back";
 import { STEP_HUES } from "@/design-system/tokens";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useAnnouncement } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
+import { useAnnouncement } from "@/components/hooks/accessibility";
 import { getParticipantColor, ParticipantAvatar } from "@/components/participant-avatar";
 import { applyOpacity } from "@/design-system/color";
 import { getDistinctName } from "@/domain/participants";

@@ -7,9 +7,9 @@ import {
   exceedsSelectionLimit,
   getRemovedSelections,
   hasTypedText,
-  isCardSelected,
   removeSelection,
   toggleSelection,
+  triggersUrgentCareNotice,
 } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
 import { createSelectionIdentity } from "@/store/draft-store";
@@ -47,17 +47,10 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
       const { value } = draft.getState();
       if (value === null) return;
       if (exceedsSelectionLimit(value, card.id)) return setNotice("limit");
-      const showsUrgentCareNotice =
-        card.hasUrgentCareNotice === true &&
-        !value.hasSeenUrgentCareNotice &&
-        !isCardSelected(value, card.id);
       requestChange(getRemovedSelections(value, card.id), () => {
         triggerHaptic();
-        setNotice(showsUrgentCareNotice ? "urgentCare" : undefined);
-        draft.update((current) => ({
-          ...toggleSelection(current, card.id, createSelectionIdentity()),
-          hasSeenUrgentCareNotice: current.hasSeenUrgentCareNotice || showsUrgentCareNotice,
-        }));
+        setNotice(triggersUrgentCareNotice(value, card) ? "urgentCare" : undefined);
+        draft.update((current) => toggleSelection(current, card, createSelectionIdentity()));
       });
     },
     [draft, requestChange],

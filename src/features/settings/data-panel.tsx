@@ -1,9 +1,9 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 
+import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
-import { useAsyncAction } from "@/components/use-async-action";
 import { useTranslator } from "@/i18n/use-translator";
 import { type ExportOmissions, shareExport } from "@/store/export-actions";
 import { useStores } from "@/store/stores-provider";

@@ -2,11 +2,11 @@ import { useCalendars } from "expo-localization";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
+import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
 import { SwitchRow } from "@/components/switch-row";
 import { TextButton } from "@/components/text-button";
-import { useAsyncAction } from "@/components/use-async-action";
 import { formatTime } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
-import { useAnnouncement } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
 import { EmptyState } from "@/components/empty-state";
+import { useAnnouncement } from "@/components/hooks/accessibility";
 import { InfoRow } from "@/components/info-row";
 import { LoadingIndicator } from "@/components/loading-indicator";
 import { Meter } from "@/components/meter";
@@ -10,7 +10,7 @@ import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
 import { formatCount } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
-import { isRestorePlanEmpty, type RestorePlan } from "@/store/export-actions";
+import { isRestorePlanEmpty, type RestorePlan } from "@/store/restore-actions";
 
 import type { RestoreState } from "./use-restore";
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { announceMessage } from "@/components/accessibility";
 import { AppText } from "@/components/app-text";
+import { announceMessage } from "@/components/hooks/accessibility";
 import { IconButton } from "@/components/icon-button";
 import { SegmentedControl } from "@/components/segmented-control";
 import { addMinutes, getHour } from "@/domain/time-of-day";

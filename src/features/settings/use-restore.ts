@@ -1,20 +1,22 @@
 import { useState } from "react";
 
-import { ExportFileError } from "@/storage/export-file-error";
-import { parseExportFile } from "@/storage/parse-export";
-import { applyRestorePlan, planRestore, type RestorePlan } from "@/store/export-actions";
+import {
+  applyRestorePlan,
+  type FileCheck,
+  pickAndCheckFile,
+  type RestorePlan,
+} from "@/store/restore-actions";
 import { useStores } from "@/store/stores-provider";
 
 export type RestoreState =
   | { stage: "idle" | "checking" | "done" | "writeFailed" }
-  | { stage: "rejected"; error: ExportFileError }
-  | { stage: "preview"; plan: RestorePlan }
+  | FileCheck
   | { stage: "restoring"; writtenCount: number; totalCount: number };
 
 interface Restore {
   state: RestoreState;
   chooseFile: () => Promise<void>;
-  restorePlan: (plan: RestorePlan) => Promise<void>;
+  applyPlan: (plan: RestorePlan) => Promise<void>;
 }
 
 export function useRestore(): Restore {
@@ -22,20 +24,11 @@ export function useRestore(): Restore {
   const [state, setState] = useState<RestoreState>({ stage: "idle" });
 
   async function chooseFile(): Promise<void> {
-    try {
-      const file = await stores.services.filePicker.pickFile();
-      if (file === null) return;
-      setState({ stage: "checking" });
-      setState({ stage: "preview", plan: await planRestore(stores, await parseExportFile(file)) });
-    } catch (error) {
-      setState({
-        stage: "rejected",
-        error: error instanceof ExportFileError ? error : new ExportFileError("unreadable"),
-      });
-    }
+    const fileCheck = await pickAndCheckFile(stores, () => setState({ stage: "checking" }));
+    if (fileCheck !== null) setState(fileCheck);
   }
 
-  async function restorePlan(plan: RestorePlan): Promise<void> {
+  async function applyPlan(plan: RestorePlan): Promise<void> {
     function showProgress(writtenCount: number): void {
       setState({ stage: "restoring", writtenCount, totalCount: plan.sessions.length });
     }
@@ -48,5 +41,5 @@ export function useRestore(): Restore {
     }
   }
 
-  return { state, chooseFile, restorePlan };
+  return { state, chooseFile, applyPlan };
 }

@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { useFirstWeekday } from "@/components/hooks/use-first-weekday";
 import { Touchable } from "@/components/touchable";
-import { useFirstWeekday } from "@/components/use-first-weekday";
 import { getColumnWidth, useLayout } from "@/design-system/layout";
 import { formatWeekday } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";

@@ -3,6 +3,7 @@ import type { View } from "react-native";
 
 import { Button } from "@/components/button";
 import { ChipGroup } from "@/components/chip-group";
+import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
 import { ScreenBody } from "@/components/screen/screen-body";
@@ -10,7 +11,6 @@ import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
 import { SwitchRow } from "@/components/switch-row";
-import { useAsyncAction } from "@/components/use-async-action";
 import { PARTICIPANT_HUES } from "@/design-system/tokens";
 import { getDistinctName } from "@/domain/participants";
 import { filterByParticipant, omitNotesAndDescription, type Session } from "@/domain/session";

@@ -4,6 +4,8 @@ import {
   removeSelection,
   setCustomPhrase,
   setNote,
+  toggleSelection,
+  triggersUrgentCareNotice,
 } from "@/domain/selections";
 import { type Draft, filterByParticipant, omitNotesAndDescription, type Session } from "@/domain/session";
 import { findSharedCards } from "@/domain/shared-cards";
@@ -173,5 +175,23 @@ describe("the session in a shared image", () => {
       description: "private",
     };
     expect(JSON.stringify(omitNotesAndDescription(draft))).not.toContain("private");
+  });
+});
+
+describe("the urgent care notice", () => {
+  const CHEST_CARD = { id: "sensation-tight-chest", hasUrgentCareNotice: true };
+  const BREATH_CARD = { id: "sensation-short-breath", hasUrgentCareNotice: true };
+
+  test("the first marked card triggers it", () => {
+    expect(triggersUrgentCareNotice(buildDraft(3), CHEST_CARD)).toBe(true);
+  });
+
+  test("an unmarked card does not trigger it", () => {
+    expect(triggersUrgentCareNotice(buildDraft(3), { id: "sensation-stomach-knot" })).toBe(false);
+  });
+
+  test("a second marked card does not trigger it", () => {
+    const draft = toggleSelection(buildDraft(3), CHEST_CARD, createIdentity());
+    expect(triggersUrgentCareNotice(draft, BREATH_CARD)).toBe(false);
   });
 });

@@ -2,7 +2,8 @@ import * as fc from "fast-check";
 
 import { completeDraft, type Draft, MAX_TEXT_LENGTHS } from "@/domain/session";
 import { encodeDocument } from "@/storage/documents";
-import { applyRestorePlan, isRestorePlanEmpty, planRestore, shareExport } from "@/store/export-actions";
+import { shareExport } from "@/store/export-actions";
+import { applyRestorePlan, isRestorePlanEmpty, planRestore } from "@/store/restore-actions";
 import { deleteAllData } from "@/store/storage-actions";
 
 import { createFakeServices } from "../../fakes/create-fake-services";

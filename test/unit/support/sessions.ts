@@ -54,7 +54,7 @@ export function completeAllScreens(draft: Draft): Draft {
 }
 
 export function toggleCards(draft: Draft, ...cardIds: string[]): Draft {
-  return cardIds.reduce((current, cardId) => toggleSelection(current, cardId, createIdentity()), draft);
+  return cardIds.reduce((current, id) => toggleSelection(current, { id }, createIdentity()), draft);
 }
 
 export function getParticipantId(draft: Draft, index: number): string {

@@ -6,10 +6,12 @@ import { encodeDocument } from "@/storage/documents";
 import { DOCUMENT_KEYS, getSessionKey } from "@/storage/keys";
 import { parseExportFile } from "@/storage/parse-export";
 import { createStores, type Stores } from "@/store/create-stores";
-import { applyRestorePlan, planRestore, shareExport } from "@/store/export-actions";
+import { shareExport } from "@/store/export-actions";
+import { applyRestorePlan, planRestore } from "@/store/restore-actions";
 import { loadStores } from "@/store/storage-actions";
 
 import { createFakeServices, type FakeServices } from "../../fakes/create-fake-services";
+
 import { completeAllScreens } from "./sessions";
 
 export type TestStores = Stores & { services: FakeServices };
