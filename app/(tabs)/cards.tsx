@@ -1,9 +1,9 @@
 import { router } from "expo-router";
-import { type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 
 import { CardGrid } from "@/components/card/card-grid";
 import { CardTile } from "@/components/card/card-tile";
-import { usePinnedCards } from "@/components/card/use-pinned-cards";
+import { usePins } from "@/components/card/use-pins";
 import { ChipGroup, type Option } from "@/components/chip-group";
 import { ContentColumn } from "@/components/screen/content-column";
 import { ScreenFrame } from "@/components/screen/screen-frame";
@@ -22,12 +22,26 @@ export default function CardsScreen(): ReactElement {
   const { t, language } = useTranslator();
   const [filter, setFilter] = useState<Filter>("feeling");
   const [query, setQuery] = useState("");
-  const pinnedCards = usePinnedCards(ALL_CARDS);
+  const { pinnedCardIds, setPinned } = usePins();
   const isSearching = !isBlank(query);
   const cards = useMemo(() => {
     if (isSearching) return searchCards(ALL_CARDS, query, language);
-    return filter === "pinned" ? pinnedCards : DECK_CONTENTS[filter].cards;
-  }, [isSearching, query, language, filter, pinnedCards]);
+    return filter === "pinned"
+      ? ALL_CARDS.filter(({ id }) => pinnedCardIds.has(id))
+      : DECK_CONTENTS[filter].cards;
+  }, [isSearching, query, language, filter, pinnedCardIds]);
+  const renderCard = useCallback(
+    (card: Card) => (
+      <CardTile
+        card={card}
+        role="button"
+        isPinned={pinnedCardIds.has(card.id)}
+        onPress={openCard}
+        onPinChange={setPinned}
+      />
+    ),
+    [pinnedCardIds, setPinned],
+  );
   const options: Option<Filter>[] = [
     ...DECKS.map((deck) => ({ value: deck, label: t(`decks.${deck}`), hue: getHue(deck) })),
     { value: "pinned", label: t("cards.pinned") },
@@ -57,6 +71,6 @@ function getHue(filter: Filter): Hue {
   return filter === "pinned" ? "lilac" : STEP_HUES[STEP_BY_DECK[filter]];
 }
 
-function renderCard(card: Card): ReactElement {
-  return <CardTile card={card} role="button" onPress={({ id }) => router.navigate(`/card/${id}`)} />;
+function openCard({ id }: Card): void {
+  router.navigate(`/card/${id}`);
 }

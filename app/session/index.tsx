@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useState } from "react";
 
 import type { CompletedSession } from "@/domain/session";
 import { DraftBoard } from "@/features/session/draft-board";
@@ -9,16 +9,17 @@ import { ParticipantList } from "@/features/session/participant-list";
 import { SaveConfirmation } from "@/features/session/save-confirmation";
 import { StepScreen } from "@/features/session/step-screen";
 import { useSessionNavigation } from "@/features/session/use-session-navigation";
-import { useDraft, useStores } from "@/store/stores-provider";
+import { useDraft, useHasDraft, useStores } from "@/store/stores-provider";
 
 /** The draft alone decides what this route shows, so no link or gesture can open a step out of order. */
 export default function SessionScreen(): ReactElement {
   const { history } = useStores();
+  const hasDraft = useHasDraft();
   const screen = useDraft((draft) => draft.screen);
   const [savedSession, setSavedSession] = useState<CompletedSession>();
   const navigation = useSessionNavigation(savedSession);
   // Reading history in the background would compete with card taps.
-  useFocusEffect(history.pauseLoading);
+  useFocusEffect(useCallback(() => (hasDraft ? history.pauseLoading() : undefined), [hasDraft, history]));
 
   function renderScreen(): ReactElement {
     if (savedSession) return <SaveConfirmation session={savedSession} navigation={navigation} />;

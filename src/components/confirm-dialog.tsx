@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { Modal as NativeModal, ScrollView, useWindowDimensions, View } from "react-native";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard, Modal as NativeModal, ScrollView, useWindowDimensions, View } from "react-native";
 import { Modal } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -33,6 +33,8 @@ export function ConfirmDialog({
   const { t } = useTranslator();
   const { width, height } = useWindowDimensions();
   const { top, bottom } = useSafeAreaInsets();
+  // The dialog does not avoid the keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
   // In points, because Paper splits this style over two views on iOS, where percentages would refer to each other.
   const size = {
     width: Math.min(MAX_WIDTH, width - 2 * MARGIN),
@@ -54,7 +56,7 @@ export function ConfirmDialog({
         onDismiss={onCancel}
       >
         <View className="shrink overflow-hidden rounded-[28px] border border-surfaceSelected bg-surfaceRaised">
-          <ScrollView contentContainerClassName="gap-2 p-5">
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-5">
             <AppText role="heading" variant="title">
               {title}
             </AppText>

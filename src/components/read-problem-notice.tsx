@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
 
 import { useTranslator } from "@/i18n/use-translator";
 import { discardUnreadableDocuments, retryAllReads } from "@/store/storage-actions";
@@ -16,7 +17,7 @@ export function ReadProblemNotice(): ReactElement | null {
   const hasKeyListFailed = useHistory((history) => history.hasKeyListFailed);
   const hasDocumentProblem = useIsAnyDocument(({ readProblem }) => readProblem !== null);
   const canDiscard = useIsAnyDocument(({ readProblem }) => readProblem === "failed");
-  const [dismissedMessage, setDismissedMessage] = useState<string>();
+  const dismissedMessage = useStore(stores.dismissedMessage);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const message = [
@@ -38,7 +39,7 @@ export function ReadProblemNotice(): ReactElement | null {
         {canDiscard && (
           <TextButton label={t("common.discard")} onPress={() => setIsConfirmingDiscard(true)} />
         )}
-        <TextButton label={t("storage.dismiss")} onPress={() => setDismissedMessage(message)} />
+        <TextButton label={t("storage.dismiss")} onPress={() => stores.dismissedMessage.setState(message)} />
         <TextButton label={t("common.retry")} onPress={() => void retryAllReads(stores)} />
       </Notice>
       {isConfirmingDiscard && (

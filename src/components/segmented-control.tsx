@@ -16,6 +16,7 @@ export function SegmentedControl<Value extends string>({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={label}
       className="flex-row flex-wrap rounded-panel bg-highlight/[0.07]"
     >

@@ -75,10 +75,14 @@ export function setNote(draft: Draft, selectionId: string, note: string): Draft 
   return updateSelection(draft, selectionId, { note: note || undefined });
 }
 
-/** Makes `customText` the current participant's closing phrase. A note on the previous phrase is kept. */
+/**
+ * Makes `customText` the current participant's closing phrase. A note on the previous phrase is kept.
+ * Blank text replaces no card, and removes a custom phrase that has no note.
+ */
 export function setCustomPhrase(draft: Draft, customText: string, identity: SelectionIdentity): Draft {
   const participantId = draft.currentParticipantId;
   const [phrase] = getSelections(draft, STEP_BY_DECK.phrase, participantId);
+  if (isBlank(customText) && phrase?.customText === undefined) return draft;
   if (phrase === undefined) {
     return {
       ...draft,
@@ -88,7 +92,7 @@ export function setCustomPhrase(draft: Draft, customText: string, identity: Sele
       ],
     };
   }
-  if (customText === "" && isBlank(phrase.note)) return removeSelection(draft, phrase.id);
+  if (isBlank(customText) && isBlank(phrase.note)) return removeSelection(draft, phrase.id);
   return updateSelection(draft, phrase.id, { cardId: undefined, customText });
 }
 

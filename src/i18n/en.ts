@@ -102,6 +102,7 @@ export const en = {
     discardBody: "Its cards and notes will be deleted. This can’t be undone.",
     unreadableDraftTitle: "An unfinished session may be waiting",
     unreadableDraftBody: "It couldn’t be read just now. Try again, or discard it to start a new one.",
+    addingPeople: "Adding people",
   },
   modeChoice: {
     title: "Who is this moment for?",
@@ -157,7 +158,7 @@ export const en = {
     urgentCare: "If this is sudden or severe, call emergency services.",
     removeSelection: "Remove %{card}",
     loseTextTitle: "Remove what you wrote?",
-    loseTextBody: "Your own words go with the card that is removed.",
+    loseTextBody: "Your note or phrase will be deleted too.",
     notes: "Notes",
     notesTitle: "In your own words",
     notesBody: "Add a note to any card, if you like.",
@@ -274,7 +275,7 @@ export const en = {
     earlierHour: "One hour earlier",
     laterMinute: "Five minutes later",
     earlierMinute: "Five minutes earlier",
-    period: "Morning or afternoon",
+    period: "AM or PM",
     permissionDenied:
       "Notifications are turned off for Sentiero. Allow them in system settings to get reminders.",
     openSettings: "Open system settings",
@@ -282,6 +283,7 @@ export const en = {
     scheduleFailed: "The reminders couldn’t be scheduled. Please try again.",
     cancelFailed: "The reminders couldn’t be stopped yet. Sentiero will try again when you next open it.",
     noWeekday: "Choose at least one day.",
+    readFailed: "Your reminders couldn’t be read, so they can’t be changed yet.",
   },
   export: {
     title: "Export data",
@@ -291,7 +293,8 @@ export const en = {
       one: "1 session couldn’t be read and is missing from the export.",
       other: "%{count} sessions couldn’t be read and are missing from the export.",
     },
-    missingOther: "Your unfinished session or your pins couldn’t be read and are missing from the export.",
+    missingOther:
+      "Your unfinished session or your pinned cards couldn’t be read and are missing from the export.",
   },
   restore: {
     title: "Restore from an export",
@@ -300,7 +303,7 @@ export const en = {
     previewFirstTitle: "You see it first",
     previewFirst: "Sentiero checks the whole file and shows what it would add.",
     keepsDataTitle: "Nothing is deleted",
-    keepsData: "The sessions and pins on this phone stay as they are.",
+    keepsData: "The sessions and pinned cards on this phone stay as they are.",
     choose: "Choose a file",
     chooseAnother: "Choose another file",
     checking: "Checking the file…",
@@ -320,7 +323,7 @@ export const en = {
     action: "Restore",
     progress: "Restoring %{number} of %{total}…",
     doneTitle: "Restored",
-    doneBody: "Everything is in its place on this phone.",
+    doneBody: "The new data is now on this phone.",
     writeFailed:
       "The restore stopped before the end. Check that the phone has free space, then restore again to add the rest.",
     unchanged: "Nothing was changed.",
@@ -341,7 +344,7 @@ export const en = {
   },
   deleteAll: {
     title: "Delete all data",
-    body: "This deletes every session, pin and reminder from this phone. Only your language stays. It can’t be undone.",
+    body: "This deletes every session, pinned card and reminder from this phone. Only your language stays. It can’t be undone.",
     word: "DELETE",
     action: "Delete everything",
     label: "Type %{word} to confirm",
@@ -357,13 +360,12 @@ export const en = {
     dismiss: "Not now",
     discardTitle: "Discard what couldn’t be read?",
     discardBody:
-      "The unreadable pins, settings or unfinished session will be replaced, so that new changes can be saved. Completed sessions are not affected.",
+      "The unreadable pinned cards, settings or unfinished session will be replaced, so that new changes can be saved. Completed sessions are not affected.",
   },
   recovery: {
     title: "Something went wrong",
     body: "This screen couldn’t be shown. Your sessions, and the one you were in, are still on this phone.",
-    action: "Try again",
-    notFoundTitle: "This page isn’t here",
+    notFoundTitle: "This screen doesn’t exist",
     notFoundBody: "The link doesn’t lead anywhere in Sentiero.",
   },
 };

@@ -77,7 +77,7 @@ export const es: Strings = {
     supportLine: "Línea de apoyo",
     supportLineHint: "Alguien con quien hablar cuando sientes que no puedes más.",
     call: "Llamar",
-    callNumber: "Llamar a %{name}, %{number}",
+    callNumber: "Llamar al %{number}: %{name}",
     dialFailed: "Este dispositivo no pudo hacer la llamada. Marca el %{number} desde un teléfono.",
     unlisted:
       "Sentiero no tiene números para tu región. Llama al número de emergencias de tu zona o pide a alguien cerca de ti que llame.",
@@ -106,6 +106,7 @@ export const es: Strings = {
     unreadableDraftTitle: "Quizá tengas una sesión sin terminar",
     unreadableDraftBody:
       "No se pudo leer en este momento. Inténtalo de nuevo, o descártala para empezar otra.",
+    addingPeople: "Lista de participantes",
   },
   modeChoice: {
     title: "¿Para quién es este momento?",
@@ -132,7 +133,7 @@ export const es: Strings = {
   },
   situation: {
     body: "Solo los hechos, como los vería una cámara.",
-    collectiveBody: "La idea es acordar unas palabras neutras que le sirvan a todo el grupo.",
+    collectiveBody: "Bastan unas palabras neutras en las que todo el grupo esté de acuerdo.",
     titleLabel: "Ponle un título",
     titlePlaceholder: "Bastan unas palabras",
     blankTitle: "Escribe unas palabras o elige una sugerencia.",
@@ -161,7 +162,7 @@ export const es: Strings = {
     urgentCare: "Si aparece de repente o es muy fuerte, llama a emergencias.",
     removeSelection: "Quitar %{card}",
     loseTextTitle: "¿Quitar lo que escribiste?",
-    loseTextBody: "Al quitar la carta, también se borra lo que escribiste.",
+    loseTextBody: "También se borrará tu nota o tu frase.",
     notes: "Notas",
     notesTitle: "Con tus palabras",
     notesBody: "Si quieres, añade una nota a cualquier carta.",
@@ -186,11 +187,11 @@ export const es: Strings = {
     phase: "%{step}. %{name}",
     save: "Guardar",
     saveFailed:
-      "No se pudo guardar el tablero. Sigue aquí: revisa que el teléfono tenga espacio libre y reinténtalo.",
+      "No se pudo guardar el tablero, pero no se ha perdido. Revisa que el teléfono tenga espacio libre e inténtalo de nuevo.",
     backToEdit: "Volver a editar",
     missingCard: "Esta carta ya no está disponible",
     sharedTitle: "En común",
-    sharedByBoth: "Las dos personas eligieron",
+    sharedByBoth: "Cartas que coinciden",
     sharedBySeveral: "Más de una persona eligió",
     sharedByEveryone: "Todo el grupo",
     sharedBadge: "También la eligió otra persona",
@@ -286,8 +287,9 @@ export const es: Strings = {
     openSettingsFailed: "Abre los ajustes del teléfono y busca Sentiero en Notificaciones.",
     scheduleFailed: "No se pudieron programar los recordatorios. Inténtalo de nuevo.",
     cancelFailed:
-      "Aún no se pudieron detener los recordatorios. Sentiero lo intentará de nuevo cuando vuelvas a abrir la app.",
+      "Los recordatorios siguen activos. Sentiero intentará detenerlos cuando vuelvas a abrir la app.",
     noWeekday: "Elige al menos un día.",
+    readFailed: "No se pudieron leer tus recordatorios, así que aún no se pueden cambiar.",
   },
   export: {
     title: "Exportar datos",
@@ -327,7 +329,7 @@ export const es: Strings = {
     action: "Restaurar",
     progress: "Restaurando %{number} de %{total}…",
     doneTitle: "Datos restaurados",
-    doneBody: "Todo está en su lugar en este teléfono.",
+    doneBody: "Los datos nuevos ya están en este teléfono.",
     writeFailed:
       "La restauración se detuvo antes de terminar. Revisa que el teléfono tenga espacio libre y vuelve a restaurar para añadir el resto.",
     unchanged: "No se cambió nada.",
@@ -357,7 +359,7 @@ export const es: Strings = {
     failed: "No se pudieron borrar todos los datos. Inténtalo de nuevo.",
   },
   storage: {
-    writeFailed: "Tus últimos cambios aún no se guardaron. Deja la app abierta y reinténtalo.",
+    writeFailed: "Tus últimos cambios aún no están guardados. Deja la app abierta e inténtalo de nuevo.",
     readProblem: "Algunos datos guardados no se pudieron leer. Se conservan tal como están.",
     unreadableSessions: {
       one: "1 sesión no se pudo leer. Se conserva tal como está.",
@@ -371,8 +373,7 @@ export const es: Strings = {
   recovery: {
     title: "Algo salió mal",
     body: "No se pudo mostrar esta pantalla. Tus sesiones, también la que tenías en curso, siguen en este teléfono.",
-    action: "Intentar de nuevo",
-    notFoundTitle: "Esta página no existe",
+    notFoundTitle: "Esta pantalla no existe",
     notFoundBody: "El enlace no lleva a ningún lugar de Sentiero.",
   },
 };

@@ -1,3 +1,5 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
 import type { Services } from "@/services/services";
 import { createTaskQueue, type TaskQueue } from "@/storage/task-queue";
 
@@ -18,6 +20,8 @@ export interface Stores {
   pins: PinsStore;
   reminders: RemindersStore;
   history: HistoryStore;
+  /** The read problem message that the user dismissed. It is not stored, so it returns at the next launch. */
+  dismissedMessage: StoreApi<string | null>;
 }
 
 export function createStores(services: Services): Stores {
@@ -33,5 +37,6 @@ export function createStores(services: Services): Stores {
     draft: createDraftStore(storageContext, history),
     pins: createPinsStore(storageContext),
     reminders: createRemindersStore(storageContext, services.notifier, preferences),
+    dismissedMessage: createStore<string | null>(() => null),
   };
 }

@@ -10,7 +10,8 @@ import { createTaskQueue } from "@/storage/task-queue";
 import { createDocumentStore, type DocumentStore, type StorageContext } from "./document-store";
 import type { PreferencesStore } from "./preferences-store";
 
-export type ReminderProblem = "permissionDenied" | "scheduleFailed" | "cancelFailed" | "noWeekday";
+export type ReminderProblem =
+  "permissionDenied" | "scheduleFailed" | "cancelFailed" | "noWeekday" | "readFailed";
 
 export interface RemindersStore extends DocumentStore<ReminderSettings> {
   /** Why the last change was refused or reverted. It is not stored. */
@@ -46,52 +47,73 @@ export function createRemindersStore(
     problem.setState(cause);
   }
 
+  function clearProblem(resolvedProblem: ReminderProblem): void {
+    if (problem.getState() === resolvedProblem) problem.setState(null);
+  }
+
+  /** Replaces the scheduled notifications. If one fails, cancels those before it and rejects. */
   async function scheduleNotifications(): Promise<void> {
     const { t } = getTranslator(preferences.getLanguage());
+    await notifier.cancelAll();
+    await notifier.setChannelName(t("reminders.title"));
+    const permission = await (shouldPrompt ? notifier.requestPermission() : notifier.getPermission());
+    shouldPrompt = false;
+    if (permission === "denied") return disableReminders("permissionDenied");
+    const { weekdays, time } = store.getState().value;
     const notificationIds: string[] = [];
     try {
-      await notifier.cancelAll();
-      await notifier.setChannelName(t("reminders.title"));
-      const permission = await (shouldPrompt ? notifier.requestPermission() : notifier.getPermission());
-      shouldPrompt = false;
-      if (permission === "denied") return disableReminders("permissionDenied");
-      const { weekdays, time } = store.getState().value;
       for (const weekday of weekdays) {
         notificationIds.push(await notifier.schedule(weekday, time, t("reminders.notification")));
       }
-      setSettings({ notificationIds });
-    } catch {
+    } catch (error) {
       await Promise.allSettled(notificationIds.map((id) => notifier.cancel(id)));
-      disableReminders("scheduleFailed");
+      throw error;
+    }
+    setSettings({ notificationIds });
+    clearProblem("scheduleFailed");
+  }
+
+  async function removeNotifications(): Promise<void> {
+    const hasNotifications = store.getState().value.notificationIds.length > 0;
+    try {
+      await notifier.cancelAll();
+      if (hasNotifications) setSettings({ notificationIds: [] });
+      clearProblem("cancelFailed");
+      if (problem.getState() === "permissionDenied" && (await notifier.getPermission()) === "granted") {
+        clearProblem("permissionDenied");
+      }
+    } catch {
+      if (hasNotifications) problem.setState("cancelFailed");
     }
   }
 
-  async function applySettings(): Promise<void> {
-    const { enabled, notificationIds } = store.getState().value;
-    if (enabled) return scheduleNotifications();
-    try {
-      await notifier.cancelAll();
-      if (notificationIds.length > 0) setSettings({ notificationIds: [] });
-      if (problem.getState() === "cancelFailed") problem.setState(null);
-    } catch {
-      if (notificationIds.length > 0) problem.setState("cancelFailed");
-    }
+  function applySettings(onScheduleFailure: () => void): Promise<void> {
+    return notifierQueue.run(() =>
+      store.getState().value.enabled
+        ? scheduleNotifications().catch(onScheduleFailure)
+        : removeNotifications(),
+    );
   }
 
   return {
     ...store,
     problem,
     async update(changes) {
+      // The screen shows the default settings, so a change based on them would overwrite the stored ones.
+      if (store.getState().readProblem === "failed") return problem.setState("readFailed");
       const { enabled, weekdays } = { ...store.getState().value, ...changes };
       if (enabled && weekdays.length === 0) return problem.setState("noWeekday");
       problem.setState(null);
       setSettings(changes);
       if (changes.enabled === true) shouldPrompt = true;
-      await notifierQueue.run(applySettings);
+      await applySettings(() => disableReminders("scheduleFailed"));
     },
     async reschedule() {
       // After a failed read the settings are unknown, so the scheduled notifications stay as they are.
-      if (store.getState().readProblem !== "failed") await notifierQueue.run(applySettings);
+      if (store.getState().readProblem === "failed") return;
+      clearProblem("readFailed");
+      // No user is watching, so a failure keeps `enabled` and the next reschedule tries again.
+      await applySettings(() => problem.setState("scheduleFailed"));
     },
     cancelNotifications() {
       setSettings({ enabled: false });

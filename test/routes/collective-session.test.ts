@@ -224,6 +224,20 @@ describe("the owner's privacy", () => {
     expect(getCheckbox("Drained")).toHaveAccessibleName(/Pinned\.$/);
   });
 
+  test("the next participant does not see a card pinned during this turn", async () => {
+    await openDraft(2, { names: COUPLE, choices: { 2: [["feeling-calm"], []] } });
+    await longPressCard("feeling-drained");
+    await pressButton("Next person");
+    expect(getCheckbox("Drained")).not.toHaveAccessibleName(/Pinned/);
+  });
+
+  test("a second long press removes a pin made during this turn", async () => {
+    const services = await openDraft(2, { names: COUPLE });
+    await longPressCard("feeling-drained");
+    await longPressCard("feeling-drained");
+    expect(getStoredValue(services, "pins")).toEqual([]);
+  });
+
   test.each([
     ["It’s my phone", "/"],
     ["Stay here", "/session"],

@@ -5,7 +5,7 @@ import { MAX_EXPORT_FILE_BYTES } from "@/storage/parse-export";
 import { type ExportContent, serializeExport } from "@/storage/serialize-export";
 
 import type { FakeServices } from "../fakes/create-fake-services";
-import { pressButton, pressDialogButton, typeText } from "../support/actions";
+import { pressButton, pressDialogButton, pressTab, typeText } from "../support/actions";
 import {
   createDraft,
   createServices,
@@ -80,6 +80,32 @@ describe("storage faults", () => {
     expect(getButton("Continue")).toBeOnTheScreen();
   });
 
+  test("Not now hides the message on every screen", async () => {
+    await openWithTruncatedValue("/", SESSION_KEY);
+    await pressButton("Not now");
+    await pressTab("History");
+    expect(getNames("alert")).toEqual([]);
+  });
+
+  test("Retry on the mode choice reads the sessions", async () => {
+    const services = createServices({ sessions: SESSIONS });
+    services.storage.failReads((key) => key === SESSION_KEY);
+    await launchApp(services, { url: "/session" });
+    services.storage.clearFailures();
+    await pressButton("Retry");
+    expect(getNames("alert")).toEqual([]);
+  });
+
+  test("a retry that finds no draft continues to the mode choice", async () => {
+    const services = createServices();
+    services.storage.failReads((key) => key === "draft");
+    await launchApp(services);
+    await pressButton("Start your first session");
+    services.storage.clearFailures();
+    await pressDialogButton("Retry");
+    expect(getHeading("Who is this moment for?")).toBeOnTheScreen();
+  });
+
   test("a draft whose read failed is replaced only after a question", async () => {
     const services = createServices({ draft: createDraft(1) });
     services.storage.failReads((key) => key === "draft");
@@ -112,7 +138,7 @@ describe("export", () => {
 
   test.each([
     ["session", SESSION_KEY, /^1 session couldn’t be read and is missing from the export/],
-    ["draft", "draft", /^Your unfinished session or your pins .* missing from the export/],
+    ["draft", "draft", /^Your unfinished session or your pinned cards .* missing from the export/],
   ])("it says that an unreadable %s is missing", async (_, key, expectedMessage) => {
     await openWithTruncatedValue("/settings", key);
     await pressButton("Export data");

@@ -57,8 +57,8 @@ describe("deep links", () => {
   test.each([
     ["/board/unknown", "This session isn’t here"],
     ["/share/unknown", "This session isn’t here"],
-    ["/card/unknown", "This page isn’t here"],
-    ["/unknown", "This page isn’t here"],
+    ["/card/unknown", "This screen doesn’t exist"],
+    ["/unknown", "This screen doesn’t exist"],
   ])("%s says “%s” and leads to Home", async (url, expectedHeading) => {
     await openRoute(url);
     expect(getHeading(expectedHeading)).toBeOnTheScreen();
@@ -101,6 +101,18 @@ test("a screen that throws shows the translated recovery screen, and the draft s
   await pressButton("Riprova");
   await pressButton("Continua");
   expect(screen.getByDisplayValue("Il colloquio")).toBeOnTheScreen();
+});
+
+test("the recovery screen of a collective session asks for the phone before it retries", async () => {
+  await openDraft(1, { names: ["Marta", "Luca"] });
+  const getCalendars = jest.spyOn(localization, "getCalendars").mockImplementation(() => {
+    throw new Error("Simulated getCalendars failure.");
+  });
+  await pressButton("Need help?");
+  takeConsoleMessages();
+  getCalendars.mockRestore();
+  await pressButton("Retry");
+  expect(getHeading("Hand the phone back")).toBeOnTheScreen();
 });
 
 describe("screen reader", () => {

@@ -13,31 +13,31 @@ import { CardArtwork } from "./card-artwork";
 import { type AccessibilityAction, CardPressable } from "./card-pressable";
 import { LongPressArea } from "./long-press-area";
 import { PhraseFace } from "./phrase-face";
-import { useCardPin } from "./use-card-pin";
+import { usePinAction } from "./use-pin-action";
+import type { PinChangeHandler } from "./use-pins";
 
 interface CardTileProps {
   card: Card;
   role: "button" | "checkbox" | "radio";
   isSelected?: boolean;
-  /** The session in which a long press pins the card. */
-  sessionId?: string;
-  hidesEarlierPins?: boolean;
+  isPinned: boolean;
   /** Offered to screen readers beside pinning. */
   extraAction?: AccessibilityAction;
   onPress: (card: Card) => void;
+  onPinChange: PinChangeHandler;
 }
 
-export function CardTile({
+export const CardTile = memo(function CardTile({
   card,
   role,
   isSelected,
-  sessionId,
-  hidesEarlierPins,
+  isPinned,
   extraAction,
   onPress,
+  onPinChange,
 }: CardTileProps): ReactElement {
   const { t, language } = useTranslator();
-  const { isPinned, pinAction } = useCardPin(card, sessionId, hidesEarlierPins);
+  const pinAction = usePinAction(card, isPinned, onPinChange);
   const label = `${card.label[language].replace(/\.$/, "")}. ${card.description[language]}`;
   const idleClasses =
     card.deck === "phrase" ? "border-transparent bg-transparent" : "border-border bg-surface";
@@ -53,12 +53,12 @@ export function CardTile({
         className={`grow rounded-card border-2 ${isSelected ? "border-text bg-surfaceSelected" : idleClasses}`}
       >
         <PinnableFace card={card} onLongPress={pinAction.run} />
-        {isPinned && <Badge icon="bookmark" color={hues.gold.light} className="left-2.5" />}
-        {isSelected && <Badge icon="checkmark" color={colors.text} className="right-2.5" />}
+        {isPinned && <StateIcon icon="bookmark" color={hues.gold.light} className="left-2.5" />}
+        {isSelected && <StateIcon icon="checkmark" color={colors.text} className="right-2.5" />}
       </View>
     </CardPressable>
   );
-}
+});
 
 interface PinnableFaceProps {
   card: Card;
@@ -97,7 +97,8 @@ function CardFace({ card }: { card: Card }): ReactElement {
   );
 }
 
-function Badge({
+/** Ignores touches, so that a long press on it reaches `LongPressArea`. */
+function StateIcon({
   icon,
   color,
   className,
@@ -108,6 +109,7 @@ function Badge({
 }): ReactElement {
   return (
     <View
+      style={{ pointerEvents: "none" }}
       className={`absolute top-2.5 h-[26px] w-[26px] items-center justify-center rounded-pill bg-onPrimary ${className}`}
     >
       <Icon name={icon} size={15} color={color} />

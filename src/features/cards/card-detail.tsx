@@ -5,7 +5,8 @@ import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
 import { getArtwork } from "@/components/card/card-appearance";
 import { CardArtwork } from "@/components/card/card-artwork";
-import { useCardPin } from "@/components/card/use-card-pin";
+import { usePinAction } from "@/components/card/use-pin-action";
+import { usePins } from "@/components/card/use-pins";
 import { Panel } from "@/components/panel";
 import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFooter } from "@/components/screen/screen-footer";
@@ -20,7 +21,9 @@ import { useTranslator } from "@/i18n/use-translator";
 export function CardDetail({ card, group }: { card: Card; group: CardGroup }): ReactElement {
   const { t, language } = useTranslator();
   const { isShort, isCompact } = useLayout();
-  const { isPinned, pinAction } = useCardPin(card);
+  const { pinnedCardIds, setPinned } = usePins();
+  const isPinned = pinnedCardIds.has(card.id);
+  const pinAction = usePinAction(card, isPinned, setPinned);
   const labelVariant = card.deck === "phrase" ? "phrase" : isCompact ? "title" : "display";
   return (
     <ScreenFrame hue={group.hue}>

@@ -19,9 +19,9 @@ export function DraftBanner(): ReactElement | null {
   // Separate selectors keep Home, which stays mounted below the session, from rendering on every card tap.
   const title = useDraft((value) => value.title);
   const currentStep = useDraft((value) => value.currentStep);
-  const isAtBoard = useDraft((value) => value.screen === "board");
+  const screen = useDraft((value) => value.screen);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  if (currentStep === undefined) return null;
+  if (currentStep === undefined || screen === undefined) return null;
 
   function discardDraft(): void {
     setIsConfirmingDiscard(false);
@@ -29,14 +29,18 @@ export function DraftBanner(): ReactElement | null {
   }
 
   const hue = hues[STEP_HUES[currentStep]];
-  const stepLabel = `${t("session.stepCounter", { step: currentStep })} · ${t(`phases.${currentStep}`)}`;
+  const positionLabels = {
+    participants: t("home.addingPeople"),
+    step: `${t("session.stepCounter", { step: currentStep })} · ${t(`phases.${currentStep}`)}`,
+    board: t("home.readyToSave"),
+  };
   return (
     <View
       className="gap-2 rounded-panel border bg-surface p-4"
       style={{ borderColor: applyOpacity(hue.deep, 0.5) }}
     >
       <AppText variant="overline" style={{ color: hue.deep }}>
-        {isAtBoard ? t("home.readyToSave") : stepLabel}
+        {positionLabels[screen]}
       </AppText>
       <AppText variant="heading">{isBlank(title) ? t("home.untitled") : title}</AppText>
       <View className="mb-2 flex-row gap-1">

@@ -21,6 +21,12 @@ export function StartButton({ label }: { label: string }): ReactElement {
     router.navigate("/session");
   }
 
+  async function retryDraftRead(): Promise<void> {
+    await retryDocuments(stores);
+    const { value, readProblem } = stores.draft.getState();
+    if (value === null && readProblem !== "failed") openSession();
+  }
+
   function discardAndStart(): void {
     void (isDraftUnreadable ? stores.draft.discardUnreadableValue() : stores.draft.discard());
     openSession();
@@ -39,7 +45,7 @@ export function StartButton({ label }: { label: string }): ReactElement {
           body={t(isDraftUnreadable ? "home.unreadableDraftBody" : "home.draftExistsBody")}
           actions={[
             isDraftUnreadable
-              ? { label: t("common.retry"), onPress: () => void retryDocuments(stores) }
+              ? { label: t("common.retry"), onPress: () => void retryDraftRead() }
               : { label: t("common.continue"), onPress: openSession },
             { label: t("home.discardAndStart"), variant: "dangerOutline", onPress: discardAndStart },
           ]}

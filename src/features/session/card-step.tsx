@@ -2,7 +2,6 @@ import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 
 import { CardGrid } from "@/components/card/card-grid";
 import type { AccessibilityAction } from "@/components/card/card-pressable";
-import { usePinnedCards } from "@/components/card/use-pinned-cards";
 import type { Card } from "@/content/card";
 import { DECK_CONTENTS, searchCards } from "@/content/cards";
 import { type CardStep as CardStepNumber, DECK_BY_STEP } from "@/domain/steps";
@@ -10,6 +9,7 @@ import { useTranslator } from "@/i18n/use-translator";
 
 import { ALL_FILTER, CardStepControls, PINNED_FILTER } from "./card-step-controls";
 import { SelectableCardTile } from "./selectable-card-tile";
+import { useTurnPins } from "./use-turn-pins";
 
 interface CardStepProps {
   step: CardStepNumber;
@@ -29,15 +29,26 @@ export const CardStep = memo(function CardStep({
   const [query, setQuery] = useState("");
   const [filter, setFilter] = useState(ALL_FILTER);
   const { cards } = DECK_CONTENTS[DECK_BY_STEP[step]];
-  const pinnedCards = usePinnedCards(cards);
+  const { pinnedCardIds, setPinned } = useTurnPins();
 
   const visibleCards = useMemo(() => {
-    const groupCards = filter === ALL_FILTER ? cards : cards.filter(({ group }) => group?.id === filter);
-    return searchCards(filter === PINNED_FILTER ? pinnedCards : groupCards, query, language);
-  }, [cards, pinnedCards, filter, query, language]);
+    function matchesFilter({ id, group }: Card): boolean {
+      if (filter === PINNED_FILTER) return pinnedCardIds.has(id);
+      return filter === ALL_FILTER || group?.id === filter;
+    }
+    return searchCards(cards.filter(matchesFilter), query, language);
+  }, [cards, pinnedCardIds, filter, query, language]);
   const renderCard = useCallback(
-    (card: Card) => <SelectableCardTile card={card} forwardAction={forwardAction} onToggle={onToggle} />,
-    [forwardAction, onToggle],
+    (card: Card) => (
+      <SelectableCardTile
+        card={card}
+        isPinned={pinnedCardIds.has(card.id)}
+        forwardAction={forwardAction}
+        onToggle={onToggle}
+        onPinChange={setPinned}
+      />
+    ),
+    [pinnedCardIds, forwardAction, onToggle, setPinned],
   );
 
   function changeQuery(text: string): void {

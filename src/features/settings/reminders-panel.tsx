@@ -2,27 +2,24 @@ import { useCalendars } from "expo-localization";
 import { type ReactElement, useState } from "react";
 import { useStore } from "zustand";
 
-import { useAsyncAction } from "@/components/hooks/use-async-action";
-import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
 import { SwitchRow } from "@/components/switch-row";
-import { TextButton } from "@/components/text-button";
 import { formatTime } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";
 
+import { ReminderProblemNotice } from "./reminder-problem-notice";
 import { SettingsRow } from "./settings-row";
 import { TimeControl } from "./time-control";
 import { WeekdayPicker } from "./weekday-picker";
 
 export function RemindersPanel(): ReactElement {
   const { t } = useTranslator();
-  const { reminders, services } = useStores();
+  const { reminders } = useStores();
   const { enabled, weekdays, time } = useStore(reminders, ({ value }) => value);
   const problem = useStore(reminders.problem);
   const uses24HourClock = useCalendars()[0].uses24hourClock ?? true;
   const [isEditingTime, setIsEditingTime] = useState(false);
-  const openingSettings = useAsyncAction(() => services.linkOpener.openAppSettings());
   return (
     <Panel className="gap-0.5 p-1">
       <SwitchRow
@@ -31,17 +28,7 @@ export function RemindersPanel(): ReactElement {
         isOn={enabled}
         onChange={(isOn) => void reminders.update({ enabled: isOn })}
       />
-      {problem === "permissionDenied" ? (
-        <Notice
-          message={t(
-            openingSettings.hasFailed ? "reminders.openSettingsFailed" : "reminders.permissionDenied",
-          )}
-        >
-          <TextButton label={t("reminders.openSettings")} onPress={openingSettings.run} />
-        </Notice>
-      ) : (
-        problem !== null && <Notice message={t(`reminders.${problem}`)} />
-      )}
+      {problem !== null && <ReminderProblemNotice problem={problem} />}
       <WeekdayPicker
         weekdays={weekdays}
         onChange={(chosenWeekdays) => void reminders.update({ weekdays: chosenWeekdays })}

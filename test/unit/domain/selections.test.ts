@@ -195,3 +195,8 @@ describe("the urgent care notice", () => {
     expect(triggersUrgentCareNotice(draft, BREATH_CARD)).toBe(false);
   });
 });
+
+test("blank custom text leaves the chosen phrase card", () => {
+  const draft = toggleCards(buildDraft(7), "phrase-a");
+  expect(setCustomPhrase(draft, " ", createIdentity())).toBe(draft);
+});

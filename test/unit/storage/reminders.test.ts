@@ -1,4 +1,5 @@
 import { getTranslator } from "@/i18n/translator";
+import { retryAllReads } from "@/store/storage-actions";
 
 import { createFakeServices } from "../../fakes/create-fake-services";
 import type { FakeNotifier } from "../../fakes/fake-notifier";
@@ -56,6 +57,14 @@ describe("turning reminders on", () => {
     notifier.permission = "denied";
     await stores.reminders.update({ enabled: true });
     expect(getStatus()).toEqual({ enabled: false, problem: "permissionDenied", scheduled: [] });
+  });
+
+  test("stops reporting a denied permission once it is granted", async () => {
+    notifier.permission = "denied";
+    await stores.reminders.update({ enabled: true });
+    notifier.permission = "granted";
+    await stores.reminders.reschedule();
+    expect(stores.reminders.problem.getState()).toBeNull();
   });
 
   test("reverts and cancels the earlier days if one schedule call fails", async () => {
@@ -138,6 +147,28 @@ describe("with reminders on", () => {
     notifier.shouldFailCancel = false;
     await stores.reminders.reschedule();
     expect(getStatus()).toEqual({ enabled: false, problem: null, scheduled: [] });
+  });
+
+  test("a failed reschedule keeps them on and is reported", async () => {
+    notifier.failSchedule(2);
+    await stores.reminders.reschedule();
+    expect(getStatus()).toEqual({ enabled: true, problem: "scheduleFailed", scheduled: [] });
+  });
+
+  test("the next reschedule repairs a failed one", async () => {
+    notifier.failSchedule();
+    await stores.reminders.reschedule();
+    await stores.reminders.reschedule();
+    expect(getStatus()).toEqual({ enabled: true, problem: null, scheduled: ["1 09:00", "4 09:00"] });
+  });
+
+  test("a change after a failed read does not replace the stored settings", async () => {
+    stores.services.storage.failReads((key) => key === "reminders");
+    stores = await launchStores(stores.services);
+    await stores.reminders.update({ weekdays: [3] });
+    stores.services.storage.clearFailures();
+    await retryAllReads(stores);
+    expect(getStatus()).toEqual({ enabled: true, problem: null, scheduled: ["1 09:00", "4 09:00"] });
   });
 
   test("a launch that cannot read the settings leaves the notifications", async () => {
