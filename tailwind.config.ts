@@ -1,6 +1,6 @@
 import type { Config } from "tailwindcss";
 
-import { colors, fontFamilies, radii } from "./src/design-system/tokens";
+import { colors, fontFamilies, cornerRadii } from "./src/design-system/tokens";
 
 export default {
   darkMode: "class",
@@ -14,7 +14,9 @@ export default {
     extend: {
       // Only an extension overrides the native preset's, which maps `font-serif` to a system font.
       fontFamily: fontFamilies,
-      borderRadius: Object.fromEntries(Object.entries(radii).map(([name, radius]) => [name, `${radius}px`])),
+      borderRadius: Object.fromEntries(
+        Object.entries(cornerRadii).map(([name, radius]) => [name, `${radius}px`]),
+      ),
     },
   },
 } satisfies Config;

@@ -28,7 +28,7 @@ export default function RootLayout(): ReactElement {
       <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
         <Stack.Protected guard={isAcknowledged}>
           <Stack.Screen name="(tabs)" options={{ animation: "fade" }} />
-          {/* A swipe would leave the flow without going back one turn or asking for the phone. */}
+          {/* A swipe would leave the flow without going back one turn or showing the exit dialog. */}
           <Stack.Screen name="session/index" options={{ gestureEnabled: false }} />
           <Stack.Protected guard={isAtCardStep}>
             <Stack.Screen name="session/notes" />

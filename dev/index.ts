@@ -8,12 +8,15 @@ import { Platform } from "react-native";
 
 import { createBrowserServices } from "./stand-ins/create-browser-services";
 import { installBrowserApis } from "./stand-ins/install-browser-apis";
+import { installKeyboard } from "./stand-ins/install-keyboard";
 
 if (Platform.OS === "web") {
   document.documentElement.style.backgroundColor = colors.background;
   document.documentElement.style.colorScheme = "dark";
   installBrowserApis();
-  registerApp(createBrowserServices(new URLSearchParams(window.location.search)));
+  const query = new URLSearchParams(window.location.search);
+  if (query.has("keyboardHeight")) installKeyboard(Number(query.get("keyboardHeight")));
+  registerApp(createBrowserServices(query));
 } else {
   registerApp(createDeviceServices());
 }

@@ -1,4 +1,5 @@
 import { getDefaultLanguage, type Language } from "@/domain/language";
+import { MILLISECONDS_PER_DAY } from "@/domain/local-date";
 import type { CompletedSession, Draft, Session } from "@/domain/session";
 import type { Step } from "@/domain/steps";
 import { encodeDocument } from "@/storage/documents";
@@ -9,7 +10,6 @@ import { replaceWithSkipCards, replaceWithUnknownCards } from "./sample-variants
 
 type Entry = [key: string, value: string];
 
-const MILLISECONDS_PER_DAY = 86_400_000;
 const DRAFT_SEED = 90_000_000;
 const TYPICAL_AGES_IN_DAYS = [
   0, 1, 2, 5, 8, 9, 12, 16, 17, 19, 22, 23, 25, 27, 31, 33, 44, 46, 50, 52, 54, 60, 66, 79,

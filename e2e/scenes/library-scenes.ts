@@ -107,6 +107,6 @@ function waitForHistory(app: AppDriver): Promise<void> {
 }
 
 async function showProgress(app: AppDriver): Promise<void> {
-  await app.getControl("radio", "history.progress").tap();
+  await app.getControl("radio", "history.segments.progress").tap();
   await waitForHistory(app);
 }

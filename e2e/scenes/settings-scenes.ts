@@ -29,7 +29,7 @@ const PANEL_SCENES: Scene[] = [
     sample: "typical",
     fault: "failing-schedule",
     prepare: enableReminders,
-    marker: "reminders.scheduleFailed",
+    marker: "reminders.problems.scheduleFailed",
   },
   {
     name: "settings-exporting",

@@ -56,7 +56,7 @@ const CARD_STEP_SCENES: Scene[] = [
   {
     name: "step-2-empty",
     sample: "individual-1",
-    prepare: (app) => app.tapFlowButton("session.next"),
+    prepare: (app) => app.tapFlowButton("session.forward.next"),
     marker: "questions.2",
   },
   ...CARD_STEPS.map((step): Scene => ({
@@ -69,16 +69,16 @@ const CARD_STEP_SCENES: Scene[] = [
   { name: "step-4-fullest", sample: "full-4", marker: "questions.4" },
   { name: "step-7-fullest", sample: "full-7", marker: "questions.7" },
   { name: "step-skipped", sample: "skipped-5", marker: "questions.5" },
-  { name: "step-limit", sample: "full-2", prepare: tapUnselectedCard, marker: "session.limit" },
+  { name: "step-limit", sample: "full-2", prepare: tapUnselectedCard, marker: "session.notices.limit" },
   {
     name: "step-urgent-care",
     sample: "individual-2",
     async prepare(app) {
-      await app.tapFlowButton("session.nextStep");
+      await app.tapFlowButton("session.forward.nextStep");
       await app.page.getByTestId("body-region-chest").tap();
       await tapUnselectedCard(app);
     },
-    marker: "session.urgentCare",
+    marker: "session.notices.urgentCare",
   },
   {
     name: "step-no-match",
@@ -100,13 +100,13 @@ const CARD_STEP_SCENES: Scene[] = [
         .getByRole("button", { name: app.t("session.removeSelection", { card: "" }) })
         .first()
         .tap(),
-    marker: "session.loseTextTitle",
+    marker: "session.removeTextTitle",
   },
   {
     name: "step-hand-back-dialog",
     sample: "collective-2",
     prepare: (app) => app.tapButton("common.close"),
-    marker: "session.handBackTitle",
+    marker: "session.exitTitle",
   },
 ];
 

@@ -36,7 +36,7 @@ export async function relaunchApp(app: AppDriver): Promise<void> {
 
 export async function enterSituation(app: AppDriver, title: string): Promise<void> {
   await app.getControl("textbox", "situation.titleLabel").fill(title);
-  await app.tapFlowButton("session.next");
+  await app.tapFlowButton("session.forward.next");
 }
 
 export async function enterParticipantName(app: AppDriver, number: number, name: string): Promise<void> {
@@ -52,9 +52,9 @@ export async function completeTurn(app: AppDriver, step: CardStep): Promise<void
   await expect(card).toBeChecked();
   await app.tapFlowButton(
     app
-      .getButton("session.nextPerson")
-      .or(app.getButton("session.nextStep"))
-      .or(app.getButton("session.finish")),
+      .getButton("session.forward.nextPerson")
+      .or(app.getButton("session.forward.nextStep"))
+      .or(app.getButton("session.forward.finish")),
   );
 }
 

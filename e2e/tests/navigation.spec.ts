@@ -45,9 +45,9 @@ test.describe("leaving the flow", () => {
   test("of a collective session reaches Home only after the phone is handed back", async ({ app, page }) => {
     await continueDraft(app, "collective-4");
     await app.tapButton("common.close");
-    await expect(app.getMessage("session.handBackTitle")).toBeVisible();
+    await expect(app.getMessage("session.exitTitle")).toBeVisible();
     await expect(page.getByRole("tablist")).toBeHidden();
-    await app.tapDialogButton("session.handBackConfirm");
+    await app.tapDialogButton("session.exitConfirm");
     await expectSelectedTab(app, "home");
   });
 
@@ -63,7 +63,7 @@ test.describe("leaving the flow", () => {
     await continueDraft(app, "collective-board");
     await app.tapFlowButton("board.save");
     await app.tapFlowButton("saved.openHistory");
-    await app.tapDialogButton("session.handBackConfirm");
+    await app.tapDialogButton("session.exitConfirm");
     await expectSelectedTab(app, "history");
     await app.waitUntilIdle();
     const rows = await getSessionRows(app).evaluateAll((elements) =>

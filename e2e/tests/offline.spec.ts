@@ -48,7 +48,7 @@ test("every feature works offline, without a network request", async ({ app, pag
   });
 
   await test.step("view progress", async () => {
-    await app.getControl("radio", "history.progress").tap();
+    await app.getControl("radio", "history.segments.progress").tap();
     await expect(app.getMessage("progress.weeks")).toBeVisible();
   });
 

@@ -22,7 +22,7 @@ test("a second long press removes the card from Pinned", async ({ app }) => {
 
 test("a long press in a step pins the card without selecting it", async ({ app }) => {
   await app.launch({ sample: "individual-1", path: "/session" });
-  await app.tapFlowButton("session.next");
+  await app.tapFlowButton("session.forward.next");
   const card = getCard(app, CARD_LABEL);
   await longPressCard(app, card);
   await expect(card).toHaveAccessibleName(new RegExp(`${app.t("cards.pinnedState")}$`));

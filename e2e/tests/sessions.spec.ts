@@ -32,7 +32,7 @@ test("an individual session survives a reload and ends at the top of History", a
   await expectStep(app, 4);
   await expect(getCard(app, FIRST_CARD_LABELS[4])).toBeChecked();
 
-  await app.tapFlowButton("session.nextStep");
+  await app.tapFlowButton("session.forward.nextStep");
   for (const step of [5, 6, 7] as const) await completeTurn(app, step);
   await expectSevenPhases(app);
   await app.tapFlowButton("board.save");
@@ -72,11 +72,11 @@ test("a collective session resumes at the same turn after a reload and keeps bot
   await app.tapButton("session.writePhrase");
   await app.getControl("textbox", "session.phraseLabel").fill("One box at a time");
   await app.tapButton("common.done");
-  await app.tapFlowButton("session.finish");
+  await app.tapFlowButton("session.forward.finish");
   await expectSevenPhases(app);
   await app.tapFlowButton("board.save");
   await app.tapFlowButton("saved.openHistory");
-  await app.tapDialogButton("session.handBackConfirm");
+  await app.tapDialogButton("session.exitConfirm");
   await expectSelectedTab(app, "history");
 
   await app.getRow("The move").tap();

@@ -7,7 +7,7 @@ test("a denied permission turns the reminder switch off and links to system sett
   await app.launch({ sample: "empty", path: "/settings", permission: "denied" });
   const reminderSwitch = app.getControl("switch", "reminders.title");
   await reminderSwitch.tap();
-  await expect(app.getMessage("reminders.permissionDenied")).toBeVisible();
+  await expect(app.getMessage("reminders.problems.permissionDenied")).toBeVisible();
   await expect(app.getButton("reminders.openSettings")).toBeVisible();
   await expect(reminderSwitch).not.toBeChecked();
 });

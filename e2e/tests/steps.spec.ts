@@ -12,9 +12,9 @@ test("a fresh install shows the disclaimer and then the empty Home", async ({ ap
 test("Next is disabled until the situation has a title", async ({ app }) => {
   await app.launch({ sample: "empty", path: "/session" });
   await app.chooseMode("individual");
-  await expect(app.getButton("session.next")).toBeDisabled();
+  await expect(app.getButton("session.forward.next")).toBeDisabled();
   await app.getControl("textbox", "situation.titleLabel").fill("A long week");
-  await app.tapFlowButton("session.next");
+  await app.tapFlowButton("session.forward.next");
   await expectStep(app, 2);
 });
 
@@ -22,10 +22,10 @@ test("a sixth card shows the limit message and stays unselected", async ({ app, 
   // All six cards fit in this viewport, so the grid recycles no tile between the taps.
   await page.setViewportSize({ width: 820, height: 1180 });
   await app.launch({ sample: "individual-2", path: "/session" });
-  await app.tapFlowButton("session.nextStep");
+  await app.tapFlowButton("session.forward.nextStep");
   await expectStep(app, 3);
   for (let cardIndex = 0; cardIndex < 6; cardIndex++) await app.getCards().nth(cardIndex).tap();
-  await expect(app.getMessage("session.limit")).toBeVisible();
+  await expect(app.getMessage("session.notices.limit")).toBeVisible();
   await expect(page.getByRole("checkbox", { checked: true })).toHaveCount(5);
   await expect(app.getCards().nth(5)).not.toBeChecked();
 });
@@ -41,9 +41,9 @@ test("Continue is disabled until two participants have a name", async ({ app }) 
 
 test("Next person moves the turn bar to the second participant", async ({ app }) => {
   await app.launch({ sample: "collective-1", path: "/session" });
-  await app.tapFlowButton("session.next");
+  await app.tapFlowButton("session.forward.next");
   await expect(app.getMessage("session.turn", { name: "Marta" })).toBeVisible();
   await getCard(app, FIRST_CARD_LABELS[2]).tap();
-  await app.tapFlowButton("session.nextPerson");
+  await app.tapFlowButton("session.forward.nextPerson");
   await expect(app.getMessage("session.turn", { name: "Luca" })).toBeVisible();
 });

@@ -11,10 +11,10 @@ export const FIGURE_ASPECT_RATIO = 100 / 220;
 const HALF_BODY_PATH =
   "M49.5 28H55C55 36 56 39 60 40.5C66 42.5 72 43 75 49C78 56 79 68 81 78C83 88 86 100 88 110C90 114 92 120 90 125C88 128 84 126 83 121C82 117 82 113 81 111C78 102 74 92 72 82C71 76 70 70 68.5 65C67.5 74 66 82 66 90C66 98 70 106 70 118C70 132 67 146 66 158C66 168 67 174 65 186C64 194 62 200 62 205C63 209 67 212 66 215C63 217 56 217 55 214C54 208 55 203 55 198C54 186 53 176 54 164C54 150 52 136 50.8 124L49.5 123Z";
 
-type GlowCircle = [x: number, y: number, radius: number];
+type HighlightCircle = [x: number, y: number, radius: number];
 
 /** Where each group of the sensation deck glows. The whole body glows as an outline instead. */
-const REGION_CIRCLES: Record<string, GlowCircle[]> = {
+const HIGHLIGHT_CIRCLES: Record<string, HighlightCircle[]> = {
   head: [[50, 18, 18]],
   throat: [[50, 38, 13]],
   chest: [[50, 62, 23]],
@@ -36,14 +36,14 @@ export function getBodyRegions(selections: Selection[]): string[] {
 
 interface BodyFigureProps {
   height: number;
-  glowingRegions: string[];
+  highlightedRegions: string[];
   /** Marks every region with a dot, and rings the one whose id this is. */
   filterRegion?: string;
 }
 
-export function BodyFigure({ height, glowingRegions, filterRegion }: BodyFigureProps): ReactElement {
+export function BodyFigure({ height, highlightedRegions, filterRegion }: BodyFigureProps): ReactElement {
   const glowId = useId();
-  const isWholeBodyGlowing = glowingRegions.includes(WHOLE_BODY_REGION);
+  const isWholeBodyHighlighted = highlightedRegions.includes(WHOLE_BODY_REGION);
   const idleColor = filterRegion === WHOLE_BODY_REGION ? colors.controlBorder : colors.figure;
   return (
     <Svg aria-hidden width={height * FIGURE_ASPECT_RATIO} height={height} viewBox="0 0 100 220">
@@ -54,13 +54,13 @@ export function BodyFigure({ height, glowingRegions, filterRegion }: BodyFigureP
           <Stop offset="1" stopColor={hues.coral.deep} stopOpacity={0} />
         </RadialGradient>
       </Defs>
-      {isWholeBodyGlowing && <Silhouette color={hues.coral.deep} outlineWidth={8} opacity={0.25} />}
-      {isWholeBodyGlowing && <Silhouette color={hues.coral.deep} outlineWidth={3} />}
+      {isWholeBodyHighlighted && <Silhouette color={hues.coral.deep} outlineWidth={8} opacity={0.25} />}
+      {isWholeBodyHighlighted && <Silhouette color={hues.coral.deep} outlineWidth={3} />}
       <Silhouette color={idleColor} />
-      {Object.entries(REGION_CIRCLES).flatMap(([region, circles]) =>
+      {Object.entries(HIGHLIGHT_CIRCLES).flatMap(([region, circles]) =>
         circles.map(([cx, cy, radius]) => (
           <G key={`${cx}/${cy}`}>
-            {glowingRegions.includes(region) && (
+            {highlightedRegions.includes(region) && (
               <Circle cx={cx} cy={cy} r={radius} fill={`url(#${glowId})`} />
             )}
             {filterRegion !== undefined && <Circle cx={cx} cy={cy} r={2.2} fill={colors.textSecondary} />}

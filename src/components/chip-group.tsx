@@ -24,9 +24,10 @@ export function ChipGroup<Value extends string>({
   options,
   value,
   onChange,
-}: OptionGroupProps<Value>): ReactElement {
+  isCentered,
+}: OptionGroupProps<Value> & { isCentered?: boolean }): ReactElement {
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
+    <ChipRow role="radiogroup" aria-label={label} style={isCentered && { justifyContent: "center" }}>
       {options.map((option) => (
         <Chip
           key={option.value}

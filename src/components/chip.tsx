@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { type Hue, hues, radii } from "@/design-system/tokens";
+import { type Hue, hues, cornerRadii } from "@/design-system/tokens";
 
 import { AppText } from "./app-text";
 import { Touchable } from "./touchable";
@@ -18,7 +18,7 @@ interface ChipProps {
 export function Chip({ label, role, isChecked, hue = "lilac", onPress }: ChipProps): ReactElement {
   return (
     <Touchable
-      radius={radii.panel}
+      radius={cornerRadii.panel}
       label={label}
       role={role}
       aria-checked={isChecked}

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { useTranslator } from "@/i18n/use-translator";
 import { discardUnreadableDocuments, retryAllReads } from "@/store/storage-actions";
-import { useHistory, useIsAnyDocument, useStores } from "@/store/stores-provider";
+import { useHistory, useSomeDocumentMatches, useStores } from "@/store/stores-provider";
 
 import { ConfirmDialog } from "./confirm-dialog";
 import { Notice } from "./notice";
@@ -15,8 +15,8 @@ export function ReadProblemNotice(): ReactElement | null {
   const stores = useStores();
   const unreadableCount = useHistory((history) => history.unreadableCount);
   const hasKeyListFailed = useHistory((history) => history.hasKeyListFailed);
-  const hasDocumentProblem = useIsAnyDocument(({ readProblem }) => readProblem !== null);
-  const canDiscard = useIsAnyDocument(({ readProblem }) => readProblem === "failed");
+  const hasDocumentProblem = useSomeDocumentMatches(({ readProblem }) => readProblem !== null);
+  const canDiscard = useSomeDocumentMatches(({ readProblem }) => readProblem === "failed");
   const dismissedMessage = useStore(stores.dismissedMessage);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 

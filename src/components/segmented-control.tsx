@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { radii } from "@/design-system/tokens";
+import { cornerRadii } from "@/design-system/tokens";
 
 import { AppText } from "./app-text";
 import type { OptionGroupProps } from "./chip-group";
@@ -24,7 +24,7 @@ export function SegmentedControl<Value extends string>({
         const isChecked = option.value === value;
         return (
           <Touchable
-            radius={radii.panel}
+            radius={cornerRadii.panel}
             key={option.value}
             role="radio"
             label={option.label}

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { useLayout } from "@/design-system/layout";
-import { colors, radii } from "@/design-system/tokens";
+import { colors, cornerRadii } from "@/design-system/tokens";
 import { getDayNumber } from "@/domain/local-date";
 import type { CompletedSession } from "@/domain/session";
 import { STEP_BY_DECK } from "@/domain/steps";
@@ -12,7 +12,7 @@ import type { Translator } from "@/i18n/translator";
 import { useTranslator } from "@/i18n/use-translator";
 
 import { AppText } from "./app-text";
-import { CardFan } from "./card/card-fan";
+import { ThumbnailStack } from "./card/thumbnail-stack";
 import { Icon } from "./icon";
 import { Panel } from "./panel";
 import { Touchable } from "./touchable";
@@ -35,12 +35,12 @@ export const SessionRow = memo(function SessionRow({ session, today }: SessionRo
   return (
     <Touchable
       label={`${session.title}, ${details}`}
-      radius={radii.panel}
+      radius={cornerRadii.panel}
       style={{ flexGrow: 1 }}
       onPress={() => router.navigate(`/board/${session.id}`)}
     >
       <Panel className="min-h-[68px] grow flex-row items-center gap-3 p-3">
-        {!isLargeText && <CardFan cardIds={cardIds} size={36} overlap={0.45} />}
+        {!isLargeText && <ThumbnailStack cardIds={cardIds} size={36} overlap={0.45} />}
         <View className="flex-1">
           <AppText variant="bodyStrong">{session.title}</AppText>
           <AppText variant="small" tone="secondary">

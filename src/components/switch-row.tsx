@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { radii } from "@/design-system/tokens";
+import { cornerRadii } from "@/design-system/tokens";
 
 import { AppText } from "./app-text";
 import type { IconName } from "./icon";
@@ -22,7 +22,7 @@ export function SwitchRow({ label, icon, isOn, onChange }: SwitchRowProps): Reac
       role="switch"
       label={label}
       aria-checked={isOn}
-      radius={radii.field}
+      radius={cornerRadii.field}
       onPress={() => onChange(!isOn)}
     >
       <View className="min-h-14 flex-row items-center gap-3 px-3 py-2">

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { colors, radii } from "@/design-system/tokens";
+import { colors, cornerRadii } from "@/design-system/tokens";
 
 import { AppText } from "./app-text";
 import { Icon, type IconName } from "./icon";
@@ -17,7 +17,7 @@ export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElem
   return (
     <Touchable
       label={label}
-      radius={radii.field}
+      radius={cornerRadii.field}
       style={{ flexShrink: 1, maxWidth: "100%" }}
       onPress={onPress}
     >

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { type TextInputProps, View } from "react-native";
+import type { ReactElement, Ref } from "react";
+import { type TextInput as NativeTextInput, type TextInputProps, View } from "react-native";
 import { TextInput } from "react-native-paper";
 
 import { useLayout } from "@/design-system/layout";
@@ -16,12 +16,13 @@ const MULTILINE_HEIGHTS = { short: 104, regular: 136 };
 interface TextFieldProps
   extends
     TextInputState,
-    Pick<TextInputProps, "placeholder" | "multiline" | "autoFocus" | "autoCapitalize" | "autoCorrect"> {
+    Pick<TextInputProps, "placeholder" | "multiline" | "autoCapitalize" | "autoCorrect"> {
   label: string;
   /** Replaces `label` as the accessible name where the label alone is ambiguous. */
   accessibleName?: string;
   /** Shown before the label. */
   leading?: ReactElement;
+  ref?: Ref<NativeTextInput>;
 }
 
 export function TextField({

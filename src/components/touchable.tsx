@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import type { AccessibilityProps, Role, StyleProp, ViewStyle } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 
-import { colors, radii } from "@/design-system/tokens";
+import { colors, cornerRadii } from "@/design-system/tokens";
 
 interface TouchableProps extends Pick<
   AccessibilityProps,
@@ -21,7 +21,7 @@ interface TouchableProps extends Pick<
 export function Touchable({
   label,
   role = "button",
-  radius = radii.pill,
+  radius = cornerRadii.pill,
   isDisabled = false,
   style,
   onPress,
@@ -36,7 +36,7 @@ export function Touchable({
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
       style={[{ borderRadius: radius }, style]}
-      onPress={() => onPress()}
+      onPress={onPress}
       {...props}
     />
   );

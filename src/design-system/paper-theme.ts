@@ -1,12 +1,12 @@
 import { configureFonts, DefaultTheme, type MD3Theme } from "react-native-paper";
 
-import { colors, fontFamilies, radii } from "./tokens";
+import { colors, fontFamilies, cornerRadii } from "./tokens";
 
 /** Paper's Babel plugin has no mapping for `MD3DarkTheme`, so importing it would bundle every Paper component. */
 export const paperTheme: MD3Theme = {
   ...DefaultTheme,
   dark: true,
-  roundness: radii.field,
+  roundness: cornerRadii.field,
   fonts: configureFonts({
     config: { fontFamily: fontFamilies.regular, fontWeight: "400", letterSpacing: 0 },
   }),

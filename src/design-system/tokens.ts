@@ -64,7 +64,7 @@ export const fontFamilies = {
   bold: "Figtree_700Bold",
 } as const;
 
-export const radii = { panel: 24, card: 22, field: 18, artwork: 16, pill: 999 } as const;
+export const cornerRadii = { panel: 24, card: 22, field: 18, artwork: 16, pill: 999 } as const;
 
 export const SCREEN_PADDING = 20;
 export const GRID_GAP = 12;

@@ -3,7 +3,7 @@ import type { Draft, SessionMode } from "./session";
 import { SITUATION_STEP } from "./steps";
 import { isBlank } from "./text";
 
-/** Stored name of an individual session's implicit participant; screens show its translation. */
+/** Stored name of an individual session's implicit participant. It is exported but never displayed. */
 const INDIVIDUAL_PARTICIPANT_NAME = "Me";
 
 export function createDraft(mode: SessionMode, createdAt: string, createId: () => string): Draft {

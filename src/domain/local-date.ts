@@ -1,6 +1,6 @@
 import moment from "moment";
 
-const MILLISECONDS_PER_DAY = 86_400_000;
+export const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** Returns the calendar date of `instant` in the device's time zone, as YYYY-MM-DD. */
 export function getLocalDate(instant: Date): string {

@@ -55,9 +55,11 @@ export function isParticipantListValid(participants: Participant[]): boolean {
 /** Returns the name as typed, numbered if another participant has the same one. */
 export function getDistinctName(participant: Participant, participants: Participant[]): string {
   const normalizedName = normalizeForSearch(participant.name);
-  const namesakes = participants.filter(({ name }) => normalizeForSearch(name) === normalizedName);
-  if (namesakes.length < 2) return participant.name;
-  const ordinal = namesakes.filter(({ colorIndex }) => colorIndex <= participant.colorIndex).length;
+  const sameNameParticipants = participants.filter(({ name }) => normalizeForSearch(name) === normalizedName);
+  if (sameNameParticipants.length < 2) return participant.name;
+  const ordinal = sameNameParticipants.filter(
+    ({ colorIndex }) => colorIndex <= participant.colorIndex,
+  ).length;
   return `${participant.name} (${ordinal})`;
 }
 

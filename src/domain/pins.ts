@@ -4,8 +4,12 @@ export interface Pin {
   sessionId?: string;
 }
 
-/** Returns `pins` followed by those of `otherPins` whose card is not pinned yet. */
-export function mergePins(pins: Pin[], otherPins: Pin[]): Pin[] {
+/** Returns those of `otherPins` whose card is not in `pins`. */
+export function findNewPins(pins: Pin[], otherPins: Pin[]): Pin[] {
   const pinnedCardIds = new Set(pins.map(({ cardId }) => cardId));
-  return [...pins, ...otherPins.filter(({ cardId }) => !pinnedCardIds.has(cardId))];
+  return otherPins.filter(({ cardId }) => !pinnedCardIds.has(cardId));
+}
+
+export function mergePins(pins: Pin[], otherPins: Pin[]): Pin[] {
+  return [...pins, ...findNewPins(pins, otherPins)];
 }

@@ -26,7 +26,7 @@ export function canGoBack(draft: Draft): boolean {
 /** Leaving the participant list resumes at the first incomplete turn; any other screen leads to its successor. */
 export function moveToNextPosition(draft: Draft): Draft {
   if (!canGoForward(draft)) return draft;
-  if (draft.screen === "participants") return moveToPosition(removeUnusedParticipants(draft), Infinity);
+  if (draft.screen === "participants") return moveToFirstIncompletePosition(removeUnusedParticipants(draft));
   return moveToPosition(draft, getPositionIndex(draft) + 1);
 }
 
@@ -37,7 +37,7 @@ export function moveToPreviousPosition(draft: Draft): Draft {
 /** Moves a draft from storage or from a file back to its first incomplete position, if it is past it. */
 export function clampPosition(draft: Draft): Draft {
   const positionIndex = getPositionIndex(draft);
-  return moveToPosition(draft, positionIndex === -1 ? Infinity : positionIndex);
+  return positionIndex === -1 ? moveToFirstIncompletePosition(draft) : moveToPosition(draft, positionIndex);
 }
 
 export function getCurrentParticipantIndex(draft: Draft): number {
@@ -49,6 +49,10 @@ function moveToPosition(draft: Draft, positionIndex: number): Draft {
   const positions = listPositions(draft);
   const firstIncompleteIndex = positions.findIndex((position) => !isPositionComplete(draft, position));
   return { ...draft, ...positions[Math.min(positionIndex, firstIncompleteIndex)] };
+}
+
+function moveToFirstIncompletePosition(draft: Draft): Draft {
+  return moveToPosition(draft, listPositions(draft).length - 1);
 }
 
 function getPositionIndex(draft: Draft): number {

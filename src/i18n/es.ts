@@ -110,8 +110,10 @@ export const es: Strings = {
   },
   modeChoice: {
     title: "¿Para quién es este momento?",
-    individual: "Una sesión privada, a tu ritmo.",
-    collective: "De dos a ocho personas y una situación. El teléfono pasa de mano en mano.",
+    descriptions: {
+      individual: "Una sesión privada, a tu ritmo.",
+      collective: "De dos a ocho personas y una situación. El teléfono pasa de mano en mano.",
+    },
   },
   participants: {
     title: "¿Quiénes participan?",
@@ -139,18 +141,16 @@ export const es: Strings = {
     blankTitle: "Escribe unas palabras o elige una sugerencia.",
     descriptionLabel: "Cuenta más, si quieres",
     descriptionPlaceholder: "¿Qué pasó, cuándo y quién estaba?",
-    work: "Trabajo",
-    family: "Familia",
-    partner: "Mi pareja",
-    health: "Salud",
-    hardToSay: "No sé cómo decirlo",
+    suggestions: {
+      work: "Trabajo",
+      family: "Familia",
+      partner: "Mi pareja",
+      health: "Salud",
+      hardToSay: "No sé cómo decirlo",
+    },
   },
   session: {
     stepCounter: "Paso %{step} de 7",
-    next: "Siguiente",
-    nextStep: "Siguiente paso",
-    nextPerson: "Siguiente persona",
-    finish: "Terminar",
     turn: "Turno de %{name}",
     turnCounter: "%{number} de %{total}",
     feelingsRecap: "Sientes: %{cards}",
@@ -158,11 +158,9 @@ export const es: Strings = {
     chooseCards: "Elige de 1 a 5 cartas",
     selectionCount: "Cartas elegidas: %{number} de %{total}",
     choosePhrase: "Elige una frase",
-    limit: "Puedes elegir hasta 5 cartas. Quita una para añadir otra.",
-    urgentCare: "Si aparece de repente o es muy fuerte, llama a emergencias.",
     removeSelection: "Quitar %{card}",
-    loseTextTitle: "¿Quitar lo que escribiste?",
-    loseTextBody: "También se borrará tu nota o tu frase.",
+    removeTextTitle: "¿Quitar lo que escribiste?",
+    removeTextBody: "También se borrará tu nota o tu frase.",
     notes: "Notas",
     notesTitle: "Con tus palabras",
     notesBody: "Si quieres, añade una nota a cualquier carta.",
@@ -175,11 +173,21 @@ export const es: Strings = {
     phraseLabel: "Tu frase",
     phrasePlaceholder: "¿Qué le dirías a una persona querida?",
     blankPhrase: "Escribe unas palabras, o vuelve atrás y elige una frase.",
-    handBackTitle: "Devuelve el teléfono",
-    handBackBody:
+    exitTitle: "Devuelve el teléfono",
+    exitBody:
       "La siguiente pantalla muestra sesiones privadas. Antes, devuelve el teléfono a quien te lo prestó.",
-    handBackConfirm: "Es mi teléfono",
-    handBackCancel: "Seguir aquí",
+    exitConfirm: "Es mi teléfono",
+    exitCancel: "Seguir aquí",
+    notices: {
+      limit: "Puedes elegir hasta 5 cartas. Quita una para añadir otra.",
+      urgentCare: "Si aparece de repente o es muy fuerte, llama a emergencias.",
+    },
+    forward: {
+      next: "Siguiente",
+      nextStep: "Siguiente paso",
+      nextPerson: "Siguiente persona",
+      finish: "Terminar",
+    },
   },
   board: {
     title: "Tu tablero",
@@ -241,8 +249,6 @@ export const es: Strings = {
     askYourself: "Pregúntate",
   },
   history: {
-    sessions: "Sesiones",
-    progress: "Progreso",
     search: "Buscar sesiones",
     filter: "Filtrar por tipo",
     all: "Todas",
@@ -252,6 +258,10 @@ export const es: Strings = {
     noMatchTitle: "Ninguna sesión coincide",
     noMatchBody: "Se busca en los títulos y las descripciones.",
     loading: "Cargando sesiones anteriores…",
+    segments: {
+      sessions: "Sesiones",
+      progress: "Progreso",
+    },
   },
   progress: {
     weeks: "Últimas 12 semanas",
@@ -281,15 +291,18 @@ export const es: Strings = {
     laterMinute: "Cinco minutos después",
     earlierMinute: "Cinco minutos antes",
     period: "Antes o después del mediodía",
-    permissionDenied:
-      "Las notificaciones de Sentiero están desactivadas. Permítelas en los ajustes del sistema para recibir recordatorios.",
     openSettings: "Abrir los ajustes del sistema",
     openSettingsFailed: "Abre los ajustes del teléfono y busca Sentiero en Notificaciones.",
-    scheduleFailed: "No se pudieron programar los recordatorios. Inténtalo de nuevo.",
-    cancelFailed:
-      "Los recordatorios siguen activos. Sentiero intentará detenerlos cuando vuelvas a abrir la app.",
-    noWeekday: "Elige al menos un día.",
-    readFailed: "No se pudieron leer tus recordatorios, así que aún no se pueden cambiar.",
+    presets: "Horas sugeridas",
+    problems: {
+      permissionDenied:
+        "Las notificaciones de Sentiero están desactivadas. Permítelas en los ajustes del sistema para recibir recordatorios.",
+      scheduleFailed: "No se pudieron programar los recordatorios. Inténtalo de nuevo.",
+      cancelFailed:
+        "Los recordatorios siguen activos. Sentiero intentará detenerlos cuando vuelvas a abrir la app.",
+      noWeekday: "Elige al menos un día.",
+      readFailed: "No se pudieron leer tus recordatorios, así que aún no se pueden cambiar.",
+    },
   },
   export: {
     title: "Exportar datos",

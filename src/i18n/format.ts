@@ -15,6 +15,8 @@ const DATE_FORMATS = {
 } as const;
 
 const GROUP_SEPARATORS = { en: ",", es: "\u00A0", it: "." } as const;
+/** Spanish writes four-digit numbers without a separator. */
+const MIN_GROUPED_SPANISH_COUNT = 10_000;
 
 /** `localDate` is YYYY-MM-DD or YYYY-MM. It is formatted in UTC, so no time zone can move it. */
 export function formatLocalDate(
@@ -28,7 +30,9 @@ export function formatLocalDate(
 /** `weekday` is ISO (1 = Monday). */
 export function formatWeekday(weekday: number, width: "long" | "short", language: Language): string {
   const format = width === "long" ? "dddd" : "ddd";
-  return capitalize(moment.utc(0).isoWeekday(weekday).locale(language).format(format).replace(".", ""));
+  return capitalizeFirstLetter(
+    moment.utc(0).isoWeekday(weekday).locale(language).format(format).replace(".", ""),
+  );
 }
 
 /** `time` is "HH:mm". */
@@ -37,9 +41,10 @@ export function formatTime(time: string, uses24HourClock: boolean): string {
 }
 
 export function formatCount(count: number, language: Language): string {
+  if (language === "es" && count < MIN_GROUPED_SPANISH_COUNT) return String(count);
   return String(count).replace(/\B(?=(\d{3})+$)/g, GROUP_SEPARATORS[language]);
 }
 
-export function capitalize(text: string): string {
+export function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

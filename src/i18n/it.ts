@@ -110,8 +110,10 @@ export const it: Strings = {
   },
   modeChoice: {
     title: "Per chi è questo momento?",
-    individual: "Una sessione privata, con i tuoi tempi.",
-    collective: "Da due a otto persone, una situazione. Il telefono passa di mano in mano.",
+    descriptions: {
+      individual: "Una sessione privata, con i tuoi tempi.",
+      collective: "Da due a otto persone, una situazione. Il telefono passa di mano in mano.",
+    },
   },
   participants: {
     title: "Chi c’è?",
@@ -139,18 +141,16 @@ export const it: Strings = {
     blankTitle: "Scrivi qualche parola o scegli un suggerimento.",
     descriptionLabel: "Racconta di più, se vuoi",
     descriptionPlaceholder: "Che cosa è successo, quando, e chi c’era?",
-    work: "Lavoro",
-    family: "Famiglia",
-    partner: "Coppia",
-    health: "Salute",
-    hardToSay: "Difficile dirlo",
+    suggestions: {
+      work: "Lavoro",
+      family: "Famiglia",
+      partner: "Coppia",
+      health: "Salute",
+      hardToSay: "Difficile dirlo",
+    },
   },
   session: {
     stepCounter: "Passo %{step} di 7",
-    next: "Avanti",
-    nextStep: "Prossimo passo",
-    nextPerson: "Prossima persona",
-    finish: "Concludi",
     turn: "Turno di %{name}",
     turnCounter: "%{number} di %{total}",
     feelingsRecap: "Come ti senti: %{cards}",
@@ -158,11 +158,9 @@ export const it: Strings = {
     chooseCards: "Scegli da 1 a 5 carte",
     selectionCount: "Carte scelte: %{number} di %{total}",
     choosePhrase: "Scegli una frase",
-    limit: "Puoi scegliere fino a 5 carte. Togline una per aggiungerne un’altra.",
-    urgentCare: "Se è improvviso o molto forte, chiama i servizi di emergenza.",
     removeSelection: "Togli %{card}",
-    loseTextTitle: "Togliere ciò che hai scritto?",
-    loseTextBody: "Sarà eliminata anche la tua nota o la tua frase.",
+    removeTextTitle: "Togliere ciò che hai scritto?",
+    removeTextBody: "Sarà eliminata anche la tua nota o la tua frase.",
     notes: "Note",
     notesTitle: "Con parole tue",
     notesBody: "Se vuoi, aggiungi una nota a una carta.",
@@ -175,11 +173,21 @@ export const it: Strings = {
     phraseLabel: "La tua frase",
     phrasePlaceholder: "Che cosa diresti a una persona cara?",
     blankPhrase: "Scrivi qualche parola, oppure torna indietro e scegli una frase.",
-    handBackTitle: "Restituisci il telefono",
-    handBackBody:
+    exitTitle: "Restituisci il telefono",
+    exitBody:
       "La prossima schermata mostra sessioni private. Prima restituisci il telefono alla persona a cui appartiene.",
-    handBackConfirm: "È il mio telefono",
-    handBackCancel: "Resta qui",
+    exitConfirm: "È il mio telefono",
+    exitCancel: "Resta qui",
+    notices: {
+      limit: "Puoi scegliere fino a 5 carte. Togline una per aggiungerne un’altra.",
+      urgentCare: "Se è improvviso o molto forte, chiama i servizi di emergenza.",
+    },
+    forward: {
+      next: "Avanti",
+      nextStep: "Prossimo passo",
+      nextPerson: "Prossima persona",
+      finish: "Concludi",
+    },
   },
   board: {
     title: "La tua bacheca",
@@ -242,8 +250,6 @@ export const it: Strings = {
     askYourself: "Chiediti",
   },
   history: {
-    sessions: "Sessioni",
-    progress: "Progressi",
     search: "Cerca sessioni",
     filter: "Filtra per tipo",
     all: "Tutte",
@@ -253,6 +259,10 @@ export const it: Strings = {
     noMatchTitle: "Nessuna sessione trovata",
     noMatchBody: "La ricerca considera titoli e descrizioni.",
     loading: "Caricamento delle sessioni precedenti…",
+    segments: {
+      sessions: "Sessioni",
+      progress: "Progressi",
+    },
   },
   progress: {
     weeks: "Ultime 12 settimane",
@@ -282,15 +292,18 @@ export const it: Strings = {
     laterMinute: "Cinque minuti dopo",
     earlierMinute: "Cinque minuti prima",
     period: "Prima o dopo mezzogiorno",
-    permissionDenied:
-      "Le notifiche di Sentiero sono disattivate. Consentile nelle impostazioni di sistema per ricevere i promemoria.",
     openSettings: "Apri le impostazioni di sistema",
     openSettingsFailed: "Apri le impostazioni del telefono e cerca Sentiero in Notifiche.",
-    scheduleFailed: "Non è stato possibile programmare i promemoria. Riprova.",
-    cancelFailed:
-      "Non è stato ancora possibile fermare i promemoria. Sentiero ci riproverà alla prossima apertura.",
-    noWeekday: "Scegli almeno un giorno.",
-    readFailed: "I tuoi promemoria non sono leggibili, quindi non si possono ancora modificare.",
+    presets: "Orari suggeriti",
+    problems: {
+      permissionDenied:
+        "Le notifiche di Sentiero sono disattivate. Consentile nelle impostazioni di sistema per ricevere i promemoria.",
+      scheduleFailed: "Non è stato possibile programmare i promemoria. Riprova.",
+      cancelFailed:
+        "Non è stato ancora possibile fermare i promemoria. Sentiero ci riproverà alla prossima apertura.",
+      noWeekday: "Scegli almeno un giorno.",
+      readFailed: "I tuoi promemoria non sono leggibili, quindi non si possono ancora modificare.",
+    },
   },
   export: {
     title: "Esporta i dati",

@@ -8,6 +8,7 @@ export const DOCUMENT_KEYS = {
 } as const;
 
 const SESSION_KEY_PREFIX = "session/";
+/** The fields have fixed widths. Slicing them avoids an array per key, and launch reads every key. */
 const LOCAL_DATE_OFFSET = "session/2027-01-08T20:15:00.000Z/".length;
 const SESSION_ID_OFFSET = LOCAL_DATE_OFFSET + "2027-01-08/".length;
 

@@ -22,7 +22,7 @@ export interface DocumentStore<Value> extends StoreApi<DocumentState<Value>> {
   /** Sets the value at once and autosaves it; `null` removes the key. Resolves when the write has been tried. */
   setValue(value: Value): Promise<void>;
   retry(): Promise<void>;
-  /** Gives up a stored value whose read failed, by overwriting it with the current value. */
+  /** Overwrites a stored value whose read failed with the current value. */
   discardUnreadableValue(): Promise<void>;
   /** Forgets the value and every unsaved change without writing. */
   reset(): void;
@@ -46,8 +46,11 @@ export function createDocumentStore<Value>(
     readProblem: null,
     hasUnsavedValue: false,
   }));
+  /** The value has changed since its last successful write. */
   let isDirty = false;
+  /** False until the key has been read, and after a failed read. */
   let isWritable = false;
+  /** A stored value that failed validation and has no recovery copy yet. */
   let invalidText: string | undefined;
 
   async function readValue(): Promise<void> {

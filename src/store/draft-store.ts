@@ -1,9 +1,7 @@
-import uuid from "react-native-uuid";
 import * as v from "valibot";
 
 import { copyDraft, createDraft } from "@/domain/draft";
 import { getLocalDate } from "@/domain/local-date";
-import type { SelectionIdentity } from "@/domain/selections";
 import { completeDraft, type CompletedSession, type Draft, type SessionMode } from "@/domain/session";
 import { clampPosition } from "@/domain/turns";
 import { DOCUMENT_KEYS } from "@/storage/keys";
@@ -11,6 +9,7 @@ import { draftSchema } from "@/storage/schemas";
 
 import { createDocumentStore, type DocumentStore, type StorageContext } from "./document-store";
 import type { HistoryStore } from "./history-store";
+import { createId } from "./ids";
 
 export interface DraftStore extends DocumentStore<Draft | null> {
   start(mode: SessionMode): void;
@@ -20,15 +19,7 @@ export interface DraftStore extends DocumentStore<Draft | null> {
   /** Writes the completed session and then removes the draft. Rejects, keeping the draft, if the write fails. */
   save(onWritten?: (session: CompletedSession) => void): Promise<void>;
   /** Removes a draft that an interrupted `save` left behind. One that was edited since stays, under new ids. */
-  dropIfCompleted(): Promise<void>;
-}
-
-export function createId(): string {
-  return uuid.v4();
-}
-
-export function createSelectionIdentity(): SelectionIdentity {
-  return { id: createId(), createdAt: new Date().toISOString() };
+  removeIfCompleted(): Promise<void>;
 }
 
 export function createDraftStore(context: StorageContext, history: HistoryStore): DraftStore {
@@ -72,7 +63,7 @@ export function createDraftStore(context: StorageContext, history: HistoryStore)
       // The draft may have been discarded, and another started, during the write.
       if (store.getState().value?.id === draft.id) await store.setValue(null);
     },
-    async dropIfCompleted() {
+    async removeIfCompleted() {
       const draftId = store.getState().value?.id;
       const session = draftId === undefined ? undefined : await history.readSession(draftId);
       const draft = store.getState().value;

@@ -5,7 +5,7 @@ import type { Stores } from "./create-stores";
 import { readAllData } from "./storage-actions";
 
 export interface ExportOmissions {
-  sessionCount: number;
+  unreadableSessionCount: number;
   hasUnreadableDraftOrPins: boolean;
 }
 
@@ -21,7 +21,7 @@ export async function shareExport(stores: Stores): Promise<ExportOmissions> {
     serializeExport({ sessions, draft: draft.value, pins: pins.value }, now.toISOString()),
   );
   return {
-    sessionCount: unreadableCount,
+    unreadableSessionCount: unreadableCount,
     hasUnreadableDraftOrPins: draft.readProblem !== null || pins.readProblem !== null,
   };
 }

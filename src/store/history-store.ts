@@ -10,6 +10,7 @@ import type { StorageContext } from "./document-store";
 
 export const RECENT_SESSION_COUNT = 3;
 const BATCH_SIZE = 50;
+const PUBLISH_INTERVAL_GROWTH_FACTOR = 4;
 
 export interface HistoryState {
   /** One key per completed session, newest first, whether it has been read or not. */
@@ -80,7 +81,7 @@ export function createHistoryStore({ storage, writeQueue }: StorageContext): His
       // Publishing is linear in the session count, so the interval grows to keep the whole load near linear.
       if (batchIndex === nextPublishedIndex) {
         publishSessions();
-        nextPublishedIndex = 4 * (batchIndex + 1);
+        nextPublishedIndex = PUBLISH_INTERVAL_GROWTH_FACTOR * (batchIndex + 1);
       }
     }
     if (unreadKeys.length > 0) publishSessions();

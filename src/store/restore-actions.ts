@@ -1,12 +1,12 @@
 import { copyDraft } from "@/domain/draft";
-import { mergePins } from "@/domain/pins";
+import { findNewPins, mergePins } from "@/domain/pins";
 import { ExportFileError } from "@/storage/export-file-error";
 import { getSessionIdFromKey } from "@/storage/keys";
 import { parseExportFile } from "@/storage/parse-export";
 import type { ExportContent } from "@/storage/serialize-export";
 
 import type { Stores } from "./create-stores";
-import { createId } from "./draft-store";
+import { createId } from "./ids";
 import { readAllData } from "./storage-actions";
 
 /** What a restore would write. `sessions` includes those that replace an unreadable one. */
@@ -45,11 +45,10 @@ export async function planRestore(stores: Stores, content: ExportContent): Promi
   const isDraftNew =
     content.draft !== null && !storedIds.has(content.draft.id) && content.draft.id !== localDraft?.id;
   const hasLocalDraft = localDraft !== null || readProblem === "failed";
-  const localPins = stores.pins.getState().value;
   return {
     sessions,
     draft: isDraftNew && !hasLocalDraft ? content.draft : null,
-    pins: mergePins(localPins, content.pins).slice(localPins.length),
+    pins: findNewPins(stores.pins.getState().value, content.pins),
     replacedSessionCount: sessions.filter(({ id }) => storedIds.has(id)).length,
     existingSessionCount: content.sessions.length - sessions.length,
     isDraftSkipped: isDraftNew && hasLocalDraft,

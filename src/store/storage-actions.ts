@@ -13,13 +13,13 @@ function getDocumentStores({ preferences, draft, pins, reminders }: Stores): Any
 /** Reads what the first screen needs. Never rejects: each store records its own read problem. */
 export async function loadStores(stores: Stores): Promise<void> {
   await Promise.all([...getDocumentStores(stores).map((store) => store.load()), stores.history.loadRecent()]);
-  await stores.draft.dropIfCompleted();
+  await stores.draft.removeIfCompleted();
 }
 
 /** Repeats the failed reads and writes of the draft, pins and settings. */
 export async function retryDocuments(stores: Stores): Promise<void> {
   await Promise.all(getDocumentStores(stores).map((store) => store.retry()));
-  await stores.draft.dropIfCompleted();
+  await stores.draft.removeIfCompleted();
 }
 
 export async function retryAllReads(stores: Stores): Promise<void> {
@@ -40,7 +40,7 @@ export async function discardUnreadableDocuments(stores: Stores): Promise<void> 
   await stores.reminders.reschedule();
 }
 
-/** Deletes everything except the language. Rejects if any part fails; calling it again finishes the job. */
+/** Deletes everything except the language. Rejects if any part fails; calling it again deletes the remaining data. */
 export function deleteAllData(stores: Stores): Promise<void> {
   const { services, storageContext, reminders } = stores;
   return stores.bulkChangeQueue.run(async () => {

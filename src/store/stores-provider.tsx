@@ -50,7 +50,7 @@ export function useCompletedSession(sessionId: string): CompletedSession | undef
 }
 
 /** Returns whether `predicate` holds for the draft, the pins, the reminder settings or the preferences. */
-export function useIsAnyDocument(predicate: (state: DocumentState<unknown>) => boolean): boolean {
+export function useSomeDocumentMatches(predicate: (state: DocumentState<unknown>) => boolean): boolean {
   const { draft, pins, reminders, preferences } = useStores();
   return [
     useStore(draft, predicate),

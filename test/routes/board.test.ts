@@ -38,7 +38,7 @@ describe("board", () => {
 
   test("its body figure glows where the selected cards are", async () => {
     await openSession("board", { choices: { 3: [["sensation-tight-chest", "sensation-queasy"]] } });
-    expect(withinPhase(3).UNSAFE_getByType(BodyFigure).props.glowingRegions).toEqual(["chest", "belly"]);
+    expect(withinPhase(3).UNSAFE_getByType(BodyFigure).props.highlightedRegions).toEqual(["chest", "belly"]);
   });
 
   test("a card that the app no longer bundles has a placeholder", async () => {

@@ -172,7 +172,7 @@ describe("card grid", () => {
   test("the body figure glows where the selected cards are", async () => {
     await openDraft(3);
     await pressCheckbox("Lump in my throat");
-    expect(screen.UNSAFE_getByType(BodyFigure).props.glowingRegions).toEqual(["throat"]);
+    expect(screen.UNSAFE_getByType(BodyFigure).props.highlightedRegions).toEqual(["throat"]);
   });
 
   test("the skip card replaces the other selections and completes the step", async () => {

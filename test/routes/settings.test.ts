@@ -151,6 +151,13 @@ describe("reminders", () => {
     expect(notifier.scheduled).toMatchObject([{ time: "09:55" }, { time: "09:55" }]);
   });
 
+  test("a suggested time is set with one tap", async () => {
+    const { notifier } = await openRoute("/settings", { reminders: { enabled: true } });
+    await pressButton("Time. 09:00");
+    await pressRadio("21:00");
+    expect(notifier.scheduled).toMatchObject([{ time: "21:00" }]);
+  });
+
   test("a 12-hour device gets AM and PM", async () => {
     device.calendar.uses24hourClock = false;
     const { notifier } = await openRoute("/settings", { reminders: { enabled: true } });

@@ -41,7 +41,7 @@ export function useAutosavedText({
     errorMessage: fieldState.error?.message,
     onChangeText(text) {
       field.onChange(text);
-      // An input method can pass the input's `maxLength` while composing, and the schema would reject that text.
+      // An input method can exceed the input's `maxLength` while composing, and the schema would reject that text.
       if (text.length <= maxLength) onSave(text);
     },
   };

@@ -1,14 +1,15 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from "react";
-import { ScrollView, TextInput, View } from "react-native";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import { ScrollView, View } from "react-native";
 
-import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 import { useLayout } from "@/design-system/layout";
 
 import { ContentColumn, type ContentWidth } from "./content-column";
+import { useFocusedInputScroll } from "./use-focused-input-scroll";
 
 /** Room for the rounded top of a footer or tab bar, which overlaps the scrolling content. */
 export const CONTENT_BOTTOM_PADDING = 64;
-const FOCUSED_INPUT_MARGIN = 32;
+/** Room for a field's error message. */
+const SPACE_BELOW_INPUT = 32;
 
 interface ScreenBodyProps {
   /** Fixed above the content; with large text it scrolls away with it. */
@@ -22,22 +23,9 @@ interface ScreenBodyProps {
 export function ScreenBody({ header, width, isCentered = false, children }: ScreenBodyProps): ReactElement {
   const { hasScrollingHeader } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
-  const contentRef = useRef<View>(null);
-  const scrollOffsetRef = useRef(0);
-  const isKeyboardVisible = useIsKeyboardVisible();
-  const [viewportHeight, setViewportHeight] = useState(0);
-
-  useEffect(() => {
-    if (!isKeyboardVisible || contentRef.current === null) return;
-    TextInput.State.currentlyFocusedInput()?.measureLayout(
-      contentRef.current,
-      (_left, top, _width, height) => {
-        const minOffset = top + height + FOCUSED_INPUT_MARGIN - viewportHeight;
-        scrollViewRef.current?.scrollTo({ y: Math.min(top, Math.max(minOffset, scrollOffsetRef.current)) });
-      },
-    );
-  }, [isKeyboardVisible, viewportHeight]);
-
+  const { containerProps, scrollViewProps } = useFocusedInputScroll(SPACE_BELOW_INPUT, (y) =>
+    scrollViewRef.current?.scrollTo({ y }),
+  );
   return (
     <>
       {!hasScrollingHeader && header}
@@ -46,19 +34,9 @@ export function ScreenBody({ header, width, isCentered = false, children }: Scre
         className="flex-1"
         contentContainerClassName="grow"
         indicatorStyle="white"
-        keyboardShouldPersistTaps="handled"
-        scrollEventThrottle={100}
-        onScroll={({ nativeEvent }) => {
-          scrollOffsetRef.current = nativeEvent.contentOffset.y;
-        }}
-        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        {...scrollViewProps}
       >
-        <View
-          ref={contentRef}
-          collapsable={false}
-          className="grow"
-          style={{ paddingBottom: CONTENT_BOTTOM_PADDING }}
-        >
+        <View {...containerProps} className="grow" style={{ paddingBottom: CONTENT_BOTTOM_PADDING }}>
           {hasScrollingHeader && header}
           <ContentColumn width={width} className={`grow gap-4 pt-2 ${isCentered ? "justify-center" : ""}`}>
             {children}

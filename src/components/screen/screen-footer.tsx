@@ -13,13 +13,13 @@ interface ScreenFooterProps {
   children: ReactNode;
 }
 
-/** Holds the main button, clear of the home indicator and above the keyboard. */
+/** Holds the main button, clear of the home indicator and above the keyboard, where it overlaps no content. */
 export function ScreenFooter({ width, children }: ScreenFooterProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View
-      className="-mt-6 rounded-t-panel border-t border-border bg-surface pt-3"
+      className={`rounded-t-panel border-t border-border bg-surface pt-3 ${isKeyboardVisible ? "mt-0" : "-mt-6"}`}
       style={{ paddingBottom: isKeyboardVisible ? MIN_BOTTOM_PADDING : bottom + MIN_BOTTOM_PADDING }}
     >
       <ContentColumn width={width} className="gap-2">

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import type { Hue } from "@/design-system/tokens";
 
-import { Backdrop } from "./backdrop";
+import { BackgroundGradient } from "./background-gradient";
 import { WriteFailureNotice } from "./write-failure-notice";
 
 interface ScreenFrameProps {
@@ -17,7 +17,7 @@ export function ScreenFrame({ hue = "lilac", children }: ScreenFrameProps): Reac
   const { top, left, right } = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background">
-      <Backdrop hue={hue} />
+      <BackgroundGradient hue={hue} />
       {/* Android is edge-to-edge and does not resize for the keyboard, so both platforms need the padding. */}
       <KeyboardAvoidingView
         behavior="padding"

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useMemo } from "react";
+import { type ReactElement, useCallback, useMemo, useRef } from "react";
 import { FlatList, type ListRenderItem, useWindowDimensions, View } from "react-native";
 
 import { CONTENT_WIDTHS, getColumnWidth } from "@/design-system/layout";
@@ -6,11 +6,14 @@ import { GRID_GAP, SCREEN_PADDING } from "@/design-system/tokens";
 
 import { packRows } from "./pack-rows";
 import { CONTENT_BOTTOM_PADDING } from "./screen-body";
+import { useFocusedInputScroll } from "./use-focused-input-scroll";
 
 /** Each cell carries half the gap on every side, so the list's own padding is that much smaller. */
 const CELL_PADDING = GRID_GAP / 2;
 const LIST_PADDING = SCREEN_PADDING - CELL_PADDING;
 const MIN_HEADER_HEIGHT = 200;
+/** Room for the filters and the first row of results. */
+const SPACE_BELOW_SEARCH = 280;
 
 interface ScreenListProps<Item> {
   items: Item[];
@@ -38,6 +41,10 @@ export function ScreenList<Item>({
   emptyState,
 }: ScreenListProps<Item>): ReactElement {
   const { height } = useWindowDimensions();
+  const listRef = useRef<FlatList<Item[]>>(null);
+  const { containerProps, scrollViewProps } = useFocusedInputScroll(SPACE_BELOW_SEARCH, (offset) =>
+    listRef.current?.scrollToOffset({ offset }),
+  );
   const rows = useMemo(() => packRows(items, columnCount, getSpan), [items, columnCount, getSpan]);
   const renderRow = useCallback<ListRenderItem<Item[]>>(
     ({ item: row }) => (
@@ -60,6 +67,7 @@ export function ScreenList<Item>({
       style={{ maxWidth: CONTENT_WIDTHS.wide + 2 * SCREEN_PADDING }}
     >
       <FlatList
+        ref={listRef}
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
@@ -68,13 +76,13 @@ export function ScreenList<Item>({
         windowSize={5}
         // Clipping would detach the header's search field on Android while it has the focus.
         removeClippedSubviews={false}
-        ListHeaderComponent={header}
+        ListHeaderComponent={<View {...containerProps}>{header}</View>}
         ListHeaderComponentStyle={{ marginHorizontal: -LIST_PADDING }}
         ListFooterComponent={footer}
         ListEmptyComponent={emptyState}
         contentContainerStyle={{ paddingHorizontal: LIST_PADDING, paddingBottom: CONTENT_BOTTOM_PADDING }}
         indicatorStyle="white"
-        keyboardShouldPersistTaps="handled"
+        {...scrollViewProps}
       />
     </View>
   );

@@ -4,14 +4,14 @@ import { Notice } from "@/components/notice";
 import { TextButton } from "@/components/text-button";
 import { useTranslator } from "@/i18n/use-translator";
 import { retryDocuments } from "@/store/storage-actions";
-import { useIsAnyDocument, useStores } from "@/store/stores-provider";
+import { useSomeDocumentMatches, useStores } from "@/store/stores-provider";
 
 import { ContentColumn } from "./content-column";
 
 export function WriteFailureNotice(): ReactElement | null {
   const { t } = useTranslator();
   const stores = useStores();
-  const hasUnsavedValue = useIsAnyDocument((state) => state.hasUnsavedValue);
+  const hasUnsavedValue = useSomeDocumentMatches((state) => state.hasUnsavedValue);
   if (!hasUnsavedValue) return null;
   return (
     <ContentColumn className="pt-2">

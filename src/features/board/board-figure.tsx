@@ -12,7 +12,7 @@ export function BoardFigure({ selections }: { selections: Selection[] }): ReactE
   if (regions.length === 0) return null;
   return (
     <View className="items-center">
-      <BodyFigure height={FIGURE_HEIGHT} glowingRegions={regions} />
+      <BodyFigure height={FIGURE_HEIGHT} highlightedRegions={regions} />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { FadeIn } from "@/components/fade-in";
+import { FadeInView } from "@/components/fade-in-view";
 import { PHASE_DELAY_MS } from "@/design-system/motion";
 import { STEPS } from "@/domain/steps";
 
@@ -24,5 +24,5 @@ export function useRevealedPhaseCount(): number {
 }
 
 export function PhaseReveal({ children }: { children: ReactElement }): ReactNode {
-  return useBoard().isStatic ? children : <FadeIn>{children}</FadeIn>;
+  return useBoard().isStatic ? children : <FadeInView>{children}</FadeInView>;
 }

@@ -34,7 +34,7 @@ export function SharedCardsPanel({ sharedCards, isWide }: SharedCardsPanelProps)
     : sharedCards.slice(0, isStatic ? STATIC_CARD_COUNT : COLLAPSED_CARD_COUNT);
   const hiddenCardCount = sharedCards.length - visibleCards.length;
   const isPair = session.participants.length === 2;
-  const question =
+  const questionKey =
     firstCard?.step === STEP_BY_DECK.need ? "board.sharedNeedQuestion" : "board.sharedCardQuestion";
   return (
     <View
@@ -75,7 +75,7 @@ export function SharedCardsPanel({ sharedCards, isWide }: SharedCardsPanelProps)
         </View>
       )}
       <AppText variant="compactPhrase" className={isWide && firstCard ? "w-1/5" : "shrink"}>
-        {t(firstCard ? question : "board.nothingShared")}
+        {t(firstCard ? questionKey : "board.nothingShared")}
       </AppText>
     </View>
   );

@@ -68,7 +68,7 @@ export function HistoryBrowser(): ReactElement {
         <View className={isTablet ? "min-w-[260px]" : ""}>
           <SegmentedControl
             label={t("tabs.history")}
-            options={SEGMENTS.map((value) => ({ value, label: t(`history.${value}`) }))}
+            options={SEGMENTS.map((value) => ({ value, label: t(`history.segments.${value}`) }))}
             value={segment}
             onChange={setSegment}
           />

@@ -5,7 +5,7 @@ import { ChipGroup } from "@/components/chip-group";
 import { Panel } from "@/components/panel";
 import { groupSessionsByMonth } from "@/domain/progress";
 import type { CompletedSession } from "@/domain/session";
-import { capitalize, formatLocalDate } from "@/i18n/format";
+import { capitalizeFirstLetter, formatLocalDate } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
 import { TotalRow } from "./total-row";
@@ -38,7 +38,7 @@ export function MonthTotals({ sessions }: { sessions: CompletedSession[] }): Rea
       {shownGroups.map((group) => (
         <TotalRow
           key={group.month}
-          label={capitalize(formatLocalDate(group.month, "monthYear", language))}
+          label={capitalizeFirstLetter(formatLocalDate(group.month, "monthYear", language))}
           count={group.sessions.length}
           maxCount={maxCount}
           spokenCount={t("common.sessionCount", { count: group.sessions.length })}

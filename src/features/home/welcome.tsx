@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
-import { CardFan } from "@/components/card/card-fan";
+import { ThumbnailStack } from "@/components/card/thumbnail-stack";
 import { ScreenTitle } from "@/components/screen-title";
 import { TextButton } from "@/components/text-button";
 import { useLayout } from "@/design-system/layout";
@@ -27,7 +27,7 @@ export function Welcome(): ReactElement {
       <ScreenTitle title={t("home.emptyTitle")} body={t("home.emptyBody")} isCentered />
       {!isShort && (
         <View className="pb-5 pt-2">
-          <CardFan cardIds={SHOWCASE_CARD_IDS} size={54} overlap={0.12} />
+          <ThumbnailStack cardIds={SHOWCASE_CARD_IDS} size={54} overlap={0.12} />
         </View>
       )}
       <StartButton label={t("home.startFirst")} />

@@ -28,12 +28,13 @@ interface BodyMapProps {
 export function BodyMap({ filter, onFilter, children }: BodyMapProps): ReactElement {
   const { isLargeText, isShort } = useLayout();
   const height = isShort && !isLargeText ? FIGURE_HEIGHTS.short : FIGURE_HEIGHTS.regular;
-  const glowingRegions = useDraft(useShallow((draft) => getBodyRegions(getCurrentSelections(draft)))) ?? [];
+  const highlightedRegions =
+    useDraft(useShallow((draft) => getBodyRegions(getCurrentSelections(draft)))) ?? [];
   return (
     <View className={isLargeText ? "flex-col-reverse gap-2" : "flex-row items-center gap-3"}>
       {/* Yoga resolves the percentages of the touch areas only against an explicit size. */}
       <View aria-hidden className="self-center" style={{ width: height * FIGURE_ASPECT_RATIO, height }}>
-        <BodyFigure height={height} glowingRegions={glowingRegions} filterRegion={filter} />
+        <BodyFigure height={height} highlightedRegions={highlightedRegions} filterRegion={filter} />
         {REGION_AREAS.map(({ region, className }) => (
           <Pressable
             key={region}

@@ -49,7 +49,7 @@ export function DraftBoard({ navigation, onSaved }: DraftBoardProps): ReactEleme
             <HelpLink />
             <View className="flex-row gap-1.5">
               <ShareButton sessionId={session.id} />
-              <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
+              <IconButton label={t("common.close")} icon="close" onPress={navigation.exitToHome} />
             </View>
           </ScreenHeader>
         }

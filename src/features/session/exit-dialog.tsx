@@ -12,10 +12,10 @@ export function ExitDialog({ onConfirm, onCancel }: ExitDialogProps): ReactEleme
   const { t } = useTranslator();
   return (
     <ConfirmDialog
-      title={t("session.handBackTitle")}
-      body={t("session.handBackBody")}
-      actions={[{ label: t("session.handBackConfirm"), onPress: onConfirm }]}
-      cancelLabel={t("session.handBackCancel")}
+      title={t("session.exitTitle")}
+      body={t("session.exitBody")}
+      actions={[{ label: t("session.exitConfirm"), onPress: onConfirm }]}
+      cancelLabel={t("session.exitCancel")}
       onCancel={onCancel}
     />
   );

@@ -14,7 +14,7 @@ import { ScreenHeader } from "@/components/screen/screen-header";
 import { ScreenTitle } from "@/components/screen-title";
 import { Touchable } from "@/components/touchable";
 import { useLayout } from "@/design-system/layout";
-import { colors, radii } from "@/design-system/tokens";
+import { colors, cornerRadii } from "@/design-system/tokens";
 import { SESSION_MODES, type SessionMode } from "@/domain/session";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
@@ -49,8 +49,8 @@ export function ModeChoice({ navigation }: { navigation: SessionNavigation }): R
           {SESSION_MODES.map((mode) => (
             <Touchable
               key={mode}
-              label={`${t(`modes.${mode}`)}. ${t(`modeChoice.${mode}`)}`}
-              radius={radii.panel}
+              label={`${t(`modes.${mode}`)}. ${t(`modeChoice.descriptions.${mode}`)}`}
+              radius={cornerRadii.panel}
               style={isTablet && { flex: 1 }}
               onPress={() => navigation.runUnlessDoubleTap(() => draft.start(mode))}
             >
@@ -60,7 +60,7 @@ export function ModeChoice({ navigation }: { navigation: SessionNavigation }): R
                   <View className="flex-1 gap-0.5">
                     <AppText variant="heading">{t(`modes.${mode}`)}</AppText>
                     <AppText variant="small" tone="secondary">
-                      {t(`modeChoice.${mode}`)}
+                      {t(`modeChoice.descriptions.${mode}`)}
                     </AppText>
                   </View>
                   <Icon name="arrow-forward" size={22} color={colors.primary} />

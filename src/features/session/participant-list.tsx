@@ -16,7 +16,7 @@ import { MAX_PARTICIPANT_COUNT } from "@/domain/session";
 import { canGoForward } from "@/domain/turns";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
-import { createId } from "@/store/draft-store";
+import { createId } from "@/store/ids";
 import { useDraft, useStores } from "@/store/stores-provider";
 
 import { ParticipantRow } from "./participant-row";
@@ -41,7 +41,7 @@ export function ParticipantList({ navigation }: { navigation: SessionNavigation 
         header={
           <ScreenHeader onBack={navigation.goBack}>
             <HelpLink />
-            <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
+            <IconButton label={t("common.close")} icon="close" onPress={navigation.exitToHome} />
           </ScreenHeader>
         }
       >

@@ -6,7 +6,7 @@ import { Button } from "@/components/button";
 import { ButtonRow } from "@/components/button-row";
 import { getSelectionLabel } from "@/components/card/card-appearance";
 import { PhraseFace } from "@/components/card/phrase-face";
-import { FadeIn } from "@/components/fade-in";
+import { FadeInView } from "@/components/fade-in-view";
 import { useAnnouncement } from "@/components/hooks/accessibility";
 import { Orb } from "@/components/orb/orb";
 import { ParticipantTag } from "@/components/participant-tag";
@@ -41,9 +41,7 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
   const individualTitleKey = phrases.length > 0 ? "saved.title" : "saved.titleWithoutPhrase";
 
   function openHistory(): void {
-    navigation.runUnlessDoubleTap(() =>
-      navigation.exitSession({ pathname: "/history", params: { savedId: session.id } }),
-    );
+    navigation.runUnlessDoubleTap(() => navigation.exitToHistory(session.id));
   }
 
   return (
@@ -56,7 +54,7 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
           </AppText>
           <ScreenTitle title={t(isCollective ? "saved.collectiveTitle" : individualTitleKey)} isCentered />
         </View>
-        <FadeIn delayMs={FADE_DURATION_MS} style={{ gap: 12 }}>
+        <FadeInView delayMs={FADE_DURATION_MS} style={{ gap: 12 }}>
           {phrases.map(({ participant, selection }) => (
             <View key={selection.id} className="gap-1.5">
               {isCollective && (
@@ -65,11 +63,11 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
               <PhraseFace cardId={selection.cardId} text={getSelectionLabel(selection, translator)} />
             </View>
           ))}
-        </FadeIn>
+        </FadeInView>
       </ScreenBody>
       <ScreenFooter>
         <ButtonRow>
-          <Button label={t("common.goHome")} variant="outline" onPress={navigation.exitSession} />
+          <Button label={t("common.goHome")} variant="outline" onPress={navigation.exitToHome} />
           <Button label={t("saved.openHistory")} onPress={openHistory} />
         </ButtonRow>
       </ScreenFooter>

@@ -10,7 +10,7 @@ import { IconButton } from "@/components/icon-button";
 import { TextButton } from "@/components/text-button";
 import { Touchable } from "@/components/touchable";
 import { useLayout } from "@/design-system/layout";
-import { radii } from "@/design-system/tokens";
+import { cornerRadii } from "@/design-system/tokens";
 import { getSelectionLimit } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
 import { type Step, STEP_BY_DECK } from "@/domain/steps";
@@ -86,7 +86,7 @@ const SelectedCard = memo(function SelectedCard({ selection, onRemove }: Selecte
   const translator = useTranslator();
   const label = translator.t("session.removeSelection", { card: getSelectionLabel(selection, translator) });
   return (
-    <Touchable label={label} radius={radii.artwork / 2} onPress={() => onRemove(selection)}>
+    <Touchable label={label} radius={cornerRadii.artwork / 2} onPress={() => onRemove(selection)}>
       <View className="h-12 w-12 items-center justify-center">
         <CardThumbnail cardId={selection.cardId} />
         <View className="absolute right-0 top-0 h-[18px] w-[18px] items-center justify-center rounded-pill border border-surface bg-figure">

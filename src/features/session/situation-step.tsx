@@ -46,7 +46,7 @@ export function SituationStep({ header }: { header?: ReactElement }): ReactEleme
         {isBlank(title.value) && (
           <ChipRow>
             {SUGGESTIONS.map((suggestion) => {
-              const label = t(`situation.${suggestion}`);
+              const label = t(`situation.suggestions.${suggestion}`);
               return (
                 <Chip
                   key={suggestion}

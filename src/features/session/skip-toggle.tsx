@@ -5,7 +5,7 @@ import { isCardSelected } from "@/domain/selections";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
 
-import { SlimButton } from "./slim-button";
+import { CompactToggleButton } from "./compact-toggle-button";
 
 interface SkipToggleProps {
   card: Card;
@@ -16,7 +16,7 @@ export function SkipToggle({ card, onToggle }: SkipToggleProps): ReactElement {
   const { language } = useTranslator();
   const isSelected = useDraft((draft) => isCardSelected(draft, card.id)) ?? false;
   return (
-    <SlimButton
+    <CompactToggleButton
       label={card.label[language]}
       icon="ellipsis-horizontal"
       role={card.deck === "phrase" ? "radio" : "checkbox"}

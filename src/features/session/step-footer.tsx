@@ -35,14 +35,20 @@ export function StepFooter(props: StepFooterProps): ReactElement {
   const positionKey = useDraft(getPositionKey);
   const selections = useDraft(useShallow(getCurrentSelections));
   const isStepComplete = useDraft(canGoForward);
-  const current = useMemo(
+  const currentState = useMemo(
     () => ({ positionKey, selections, isStepComplete }),
     [positionKey, selections, isStepComplete],
   );
-  const deferred = useDeferredValue(current);
+  const deferredState = useDeferredValue(currentState);
   // A new turn must never show the previous person's cards.
-  const shown = deferred.positionKey === positionKey ? deferred : current;
-  return <FooterContent {...props} selections={shown.selections} isStepComplete={shown.isStepComplete} />;
+  const displayedState = deferredState.positionKey === positionKey ? deferredState : currentState;
+  return (
+    <FooterContent
+      {...props}
+      selections={displayedState.selections}
+      isStepComplete={displayedState.isStepComplete}
+    />
+  );
 }
 
 const FooterContent = memo(function FooterContent({
@@ -59,7 +65,7 @@ const FooterContent = memo(function FooterContent({
   const isOneRow = useLayout().isTablet && hasSelectionBar;
   return (
     <ScreenFooter width={isOneRow ? "wide" : "narrow"}>
-      {notice && <Notice kind="information" message={t(`session.${notice}`)} />}
+      {notice && <Notice kind="information" message={t(`session.notices.${notice}`)} />}
       <View className={isOneRow ? "flex-row items-center justify-between gap-6" : "gap-2"}>
         {hasSelectionBar && (
           <View className={isOneRow ? "max-w-[400px] flex-1 pt-1" : ""}>

@@ -54,7 +54,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
         <View className={isTablet ? "flex-1 items-end" : isLargeText ? "shrink" : "max-w-[92px]"}>
           <HelpLink />
         </View>
-        <IconButton label={t("common.close")} icon="close" onPress={navigation.exitSession} />
+        <IconButton label={t("common.close")} icon="close" onPress={navigation.exitToHome} />
       </View>
       {isLargeText && stepLabel}
       {/* On a small phone the keyboard leaves no room for more than the first row. */}

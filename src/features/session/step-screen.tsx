@@ -27,7 +27,7 @@ export function StepScreen({ navigation }: { navigation: SessionNavigation }): R
   const { hasScrollingHeader } = useLayout();
   const step = useDraft((draft) => draft.currentStep) ?? SITUATION_STEP;
   const positionKey = useDraft(getPositionKey);
-  const { toggleCard, removeCard, notice, removalConfirmation } = useCardSelection(positionKey);
+  const { toggleCard, requestSelectionRemoval, notice, removalConfirmation } = useCardSelection(positionKey);
   const forwardLabel = useForwardLabel();
 
   // These two keep their identity, so that a notice appearing does not render the grid again.
@@ -56,11 +56,16 @@ export function StepScreen({ navigation }: { navigation: SessionNavigation }): R
           )}
         </Animated.View>
       </LayoutAnimationConfig>
-      <StepFooter step={step} notice={notice} forwardAction={forwardAction} onRemove={removeCard} />
+      <StepFooter
+        step={step}
+        notice={notice}
+        forwardAction={forwardAction}
+        onRemove={requestSelectionRemoval}
+      />
       {removalConfirmation && (
         <ConfirmDialog
-          title={t("session.loseTextTitle")}
-          body={t("session.loseTextBody")}
+          title={t("session.removeTextTitle")}
+          body={t("session.removeTextBody")}
           actions={[{ label: t("common.remove"), variant: "danger", onPress: removalConfirmation.onConfirm }]}
           cancelLabel={t("common.keep")}
           onCancel={removalConfirmation.onCancel}

@@ -12,14 +12,14 @@ import {
   triggersUrgentCareNotice,
 } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
-import { createSelectionIdentity } from "@/store/draft-store";
+import { createSelectionIdentity } from "@/store/ids";
 import { useStores } from "@/store/stores-provider";
 
 export type StepNotice = "limit" | "urgentCare";
 
 interface CardSelection {
   toggleCard: (card: Card) => void;
-  removeCard: (selection: Selection) => void;
+  requestSelectionRemoval: (selection: Selection) => void;
   notice?: StepNotice;
   /** Set while a change that would remove typed text waits for an answer. */
   removalConfirmation?: { onConfirm: () => void; onCancel: () => void };
@@ -56,7 +56,7 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
     [draft, requestChange],
   );
 
-  function removeCard(selection: Selection): void {
+  function requestSelectionRemoval(selection: Selection): void {
     requestChange([selection], () => {
       setNotice(undefined);
       draft.update((current) => removeSelection(current, selection.id));
@@ -65,7 +65,7 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
 
   return {
     toggleCard,
-    removeCard,
+    requestSelectionRemoval,
     notice,
     removalConfirmation: pendingChange && {
       onCancel: () => setPendingChange(undefined),

@@ -10,5 +10,5 @@ export function useForwardLabel(): string {
     if (getCurrentParticipantIndex(draft) < draft.participants.length - 1) return "nextPerson";
     return draft.currentStep === STEP_BY_DECK.phrase ? "finish" : "nextStep";
   });
-  return t(`session.${labelKey ?? "next"}`);
+  return t(`session.forward.${labelKey ?? "next"}`);
 }

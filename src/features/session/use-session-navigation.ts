@@ -1,5 +1,5 @@
-import { type Href, router, useFocusEffect, useIsFocused } from "expo-router";
-import { useCallback, useEffect, useMemo, useRef, useState } from "react";
+import { type Href, router, useFocusEffect } from "expo-router";
+import { useCallback, useMemo, useState } from "react";
 import { BackHandler, Keyboard } from "react-native";
 
 import { triggerHaptic } from "@/design-system/haptics";
@@ -8,14 +8,14 @@ import type { CompletedSession } from "@/domain/session";
 import { canGoBack, getPositionKey, moveToNextPosition, moveToPreviousPosition } from "@/domain/turns";
 import { useDraft, useStores } from "@/store/stores-provider";
 
-/** The main button keeps its position from screen to screen, so the second tap of a double tap would hit the next one. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
+import { useDoubleTapGuard } from "./use-double-tap-guard";
 
 export interface SessionNavigation {
   goForward: () => void;
   goBack: () => void;
-  /** Leaves the flow, by default to Home. A collective session first asks for the phone to be handed back. */
-  exitSession: (destination?: Href) => void;
+  /** In a collective session both exits first open the exit dialog. */
+  exitToHome: () => void;
+  exitToHistory: (savedId: string) => void;
   /** Runs `action` unless the screen has only just changed. */
   runUnlessDoubleTap: (action: () => void) => void;
   /** Set while the exit dialog is open. */
@@ -30,7 +30,7 @@ export function useSessionNavigation(savedSession: CompletedSession | undefined)
   const [pendingExit, setPendingExit] = useState<{ destination: Href }>();
 
   const navigation = useMemo<SessionNavigation>(() => {
-    function exitSession(destination: Href = "/"): void {
+    function exitSession(destination: Href): void {
       Keyboard.dismiss();
       if (isCollective) setPendingExit({ destination });
       else router.dismissTo(destination);
@@ -39,14 +39,15 @@ export function useSessionNavigation(savedSession: CompletedSession | undefined)
       const { value } = draft.getState();
       if (value !== null && canGoBack(value)) draft.update(moveToPreviousPosition);
       else if (value !== null && isDraftEmpty(value)) void draft.discard();
-      else exitSession();
+      else exitSession("/");
     }
     function goToNextScreen(): void {
       triggerHaptic();
       draft.update(moveToNextPosition);
     }
     return {
-      exitSession,
+      exitToHome: () => exitSession("/"),
+      exitToHistory: (savedId) => exitSession({ pathname: "/history", params: { savedId } }),
       runUnlessDoubleTap,
       goBack: () => runUnlessDoubleTap(goToPreviousScreen),
       goForward: () => runUnlessDoubleTap(goToNextScreen),
@@ -70,19 +71,4 @@ export function useSessionNavigation(savedSession: CompletedSession | undefined)
     }, [navigation]),
   );
   return navigation;
-}
-
-function useDoubleTapGuard(positionKey: string | undefined): (action: () => void) => void {
-  const lastChangeTime = useRef(0);
-  // The interval restarts once a new position has rendered, which on a slow phone is well after the tap,
-  // and when a screen above this one closes.
-  const isFocused = useIsFocused();
-  useEffect(() => {
-    lastChangeTime.current = Date.now();
-  }, [positionKey, isFocused]);
-  return useCallback((action) => {
-    if (Math.abs(Date.now() - lastChangeTime.current) < DOUBLE_TAP_INTERVAL_MS) return;
-    lastChangeTime.current = Date.now();
-    action();
-  }, []);
 }

@@ -28,8 +28,8 @@ export function DataPanel(): ReactElement {
         onPress={exporting.run}
       />
       {exporting.hasFailed && <Notice message={t("export.failed")} />}
-      {omissions !== undefined && omissions.sessionCount > 0 && (
-        <Notice message={t("export.missingSessions", { count: omissions.sessionCount })} />
+      {omissions !== undefined && omissions.unreadableSessionCount > 0 && (
+        <Notice message={t("export.missingSessions", { count: omissions.unreadableSessionCount })} />
       )}
       {omissions?.hasUnreadableDraftOrPins && <Notice message={t("export.missingOther")} />}
       <SettingsRow

@@ -12,7 +12,7 @@ export function ReminderProblemNotice({ problem }: { problem: ReminderProblem })
   const { t } = useTranslator();
   const stores = useStores();
   const openingSettings = useAsyncAction(() => stores.services.linkOpener.openAppSettings());
-  const message = t(`reminders.${problem}`);
+  const message = t(`reminders.problems.${problem}`);
   switch (problem) {
     case "permissionDenied":
       return (

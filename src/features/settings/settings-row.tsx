@@ -5,7 +5,7 @@ import { AppText } from "@/components/app-text";
 import { Icon, type IconName } from "@/components/icon";
 import { RowIcon } from "@/components/row-icon";
 import { Touchable } from "@/components/touchable";
-import { colors, radii } from "@/design-system/tokens";
+import { colors, cornerRadii } from "@/design-system/tokens";
 
 interface SettingsRowProps {
   label: string;
@@ -33,7 +33,7 @@ export function SettingsRow({
   return (
     <Touchable
       label={[label, value, hint].filter(Boolean).join(". ")}
-      radius={radii.field}
+      radius={cornerRadii.field}
       aria-expanded={isExpanded}
       onPress={onPress}
     >

@@ -2,15 +2,17 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
+import { ChipGroup } from "@/components/chip-group";
 import { announceMessage } from "@/components/hooks/accessibility";
 import { IconButton } from "@/components/icon-button";
 import { SegmentedControl } from "@/components/segmented-control";
-import { addMinutes, getHour } from "@/domain/time-of-day";
+import { addMinutes, parseTime } from "@/domain/time-of-day";
 import { formatTime } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
 const MINUTES_PER_STEP = { hour: 60, minute: 5 } as const;
 const MINUTES_PER_PERIOD = 12 * 60;
+const PRESET_TIMES = ["08:00", "13:00", "18:00", "21:00"];
 const PERIOD_OPTIONS = [
   { value: "AM", label: "AM" },
   { value: "PM", label: "PM" },
@@ -25,8 +27,10 @@ interface TimeControlProps {
 
 export function TimeControl({ time, uses24HourClock, onChange }: TimeControlProps): ReactElement {
   const { t } = useTranslator();
-  const [hourText, minuteText] = formatTime(time, uses24HourClock).split(/[: ]/);
-  const period = getHour(time) < 12 ? "AM" : "PM";
+  const { hour, minute } = parseTime(time);
+  const hourText = uses24HourClock ? String(hour).padStart(2, "0") : String(hour % 12 || 12);
+  const minuteText = String(minute).padStart(2, "0");
+  const period = hour < 12 ? "AM" : "PM";
 
   function shiftTime(minuteCount: number): void {
     const shiftedTime = addMinutes(time, minuteCount);
@@ -34,7 +38,7 @@ export function TimeControl({ time, uses24HourClock, onChange }: TimeControlProp
     announceMessage(formatTime(shiftedTime, uses24HourClock));
   }
 
-  function renderStepper(unit: keyof typeof MINUTES_PER_STEP, text: string | undefined): ReactElement {
+  function renderStepper(unit: keyof typeof MINUTES_PER_STEP, text: string): ReactElement {
     const minuteCount = MINUTES_PER_STEP[unit];
     return (
       <View className="min-w-16 items-center gap-1">
@@ -54,24 +58,33 @@ export function TimeControl({ time, uses24HourClock, onChange }: TimeControlProp
   }
 
   return (
-    <View className="flex-row flex-wrap items-center justify-center gap-3 pb-3">
-      <View className="flex-row items-center">
-        {renderStepper("hour", hourText)}
-        <AppText aria-hidden variant="display" tone="muted">
-          :
-        </AppText>
-        {renderStepper("minute", minuteText)}
-      </View>
-      {!uses24HourClock && (
-        <View className="w-36">
-          <SegmentedControl
-            label={t("reminders.period")}
-            options={PERIOD_OPTIONS}
-            value={period}
-            onChange={(chosenPeriod) => shiftTime(chosenPeriod === period ? 0 : MINUTES_PER_PERIOD)}
-          />
+    <View className="items-center gap-2 px-2 pb-2">
+      <View className="flex-row flex-wrap items-center justify-center gap-3">
+        <View className="flex-row items-center">
+          {renderStepper("hour", hourText)}
+          <AppText aria-hidden variant="display" tone="muted">
+            :
+          </AppText>
+          {renderStepper("minute", minuteText)}
         </View>
-      )}
+        {!uses24HourClock && (
+          <View className="w-36">
+            <SegmentedControl
+              label={t("reminders.period")}
+              options={PERIOD_OPTIONS}
+              value={period}
+              onChange={(chosenPeriod) => shiftTime(chosenPeriod === period ? 0 : MINUTES_PER_PERIOD)}
+            />
+          </View>
+        )}
+      </View>
+      <ChipGroup
+        label={t("reminders.presets")}
+        options={PRESET_TIMES.map((value) => ({ value, label: formatTime(value, uses24HourClock) }))}
+        value={time}
+        onChange={onChange}
+        isCentered
+      />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText, FontScalingContext } from "@/components/app-text";
 import { OrbSphere } from "@/components/orb/orb-drawing";
-import { Backdrop } from "@/components/screen/backdrop";
+import { BackgroundGradient } from "@/components/screen/background-gradient";
 import type { Session } from "@/domain/session";
 import { Board } from "@/features/board/board";
 import { formatLocalDate } from "@/i18n/format";
@@ -24,7 +24,7 @@ export const BoardImage = memo(function BoardImage({
   const { t, language } = useTranslator();
   return (
     <FontScalingContext value={false}>
-      <Backdrop hue="lilac" />
+      <BackgroundGradient hue="lilac" />
       <View className="gap-5 p-7">
         <View className="flex-row items-center">
           <View className="-my-3 -ml-3">

@@ -1,5 +1,6 @@
 import * as Notifications from "expo-notifications";
 
+import { parseTime } from "@/domain/time-of-day";
 import type { NotificationPermission, Notifier } from "@/services/services";
 
 const CHANNEL_ID = "reminders";
@@ -32,8 +33,7 @@ export function createDeviceNotifier(): Notifier {
           type: Notifications.SchedulableTriggerInputTypes.WEEKLY,
           channelId: CHANNEL_ID,
           weekday: convertIsoWeekday(weekday),
-          hour: Number(time.slice(0, 2)),
-          minute: Number(time.slice(3, 5)),
+          ...parseTime(time),
         },
       }),
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),

@@ -68,7 +68,7 @@ describe("export", () => {
       [SESSION_ENTRIES[5]![0], "{"],
       ["pins", "{"],
     ]);
-    expect(await shareExport(stores)).toEqual({ sessionCount: 1, hasUnreadableDraftOrPins: true });
+    expect(await shareExport(stores)).toEqual({ unreadableSessionCount: 1, hasUnreadableDraftOrPins: true });
   });
 
   test("shares nothing if the keys cannot be listed", async () => {

@@ -12,18 +12,18 @@ import {
   withTiming,
 } from "react-native-reanimated";
 
-import { BREATH_DURATION_MS } from "@/design-system/motion";
+import { PULSE_DURATION_MS } from "@/design-system/motion";
 
 const SCALE_AMPLITUDE = 0.04;
 
 /** Animates the scale while the screen is focused, and stays still under reduced motion. */
-export function useBreathingStyle(): AnimatedStyle<ViewStyle> {
+export function usePulseStyle(): AnimatedStyle<ViewStyle> {
   const cycleCount = useSharedValue(0);
   const isMotionReduced = useReducedMotion();
   useFocusEffect(
     useCallback(() => {
       if (isMotionReduced) return;
-      const timing = { duration: BREATH_DURATION_MS, easing: Easing.linear };
+      const timing = { duration: PULSE_DURATION_MS, easing: Easing.linear };
       cycleCount.set(withRepeat(withTiming(cycleCount.get() + 1, timing), -1));
       return () => cancelAnimation(cycleCount);
     }, [cycleCount, isMotionReduced]),

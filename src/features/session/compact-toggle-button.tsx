@@ -5,9 +5,9 @@ import { AppText } from "@/components/app-text";
 import { Icon, type IconName } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
 import { useLayout } from "@/design-system/layout";
-import { colors, radii } from "@/design-system/tokens";
+import { colors, cornerRadii } from "@/design-system/tokens";
 
-interface SlimButtonProps {
+interface CompactToggleButtonProps {
   label: string;
   icon: IconName;
   role: "button" | "checkbox" | "radio";
@@ -16,12 +16,18 @@ interface SlimButtonProps {
 }
 
 /** An alternative to choosing from the grid. */
-export function SlimButton({ label, icon, role, isActive, onPress }: SlimButtonProps): ReactElement {
+export function CompactToggleButton({
+  label,
+  icon,
+  role,
+  isActive,
+  onPress,
+}: CompactToggleButtonProps): ReactElement {
   // On a tablet it shares a row with the search field, and Yoga would give a growing button the whole row.
   const { isTablet } = useLayout();
   return (
     <Touchable
-      radius={radii.panel}
+      radius={cornerRadii.panel}
       label={label}
       role={role}
       aria-checked={role === "button" ? undefined : isActive}

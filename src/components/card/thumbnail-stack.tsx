@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { CardThumbnail } from "./card-thumbnail";
 
-interface CardFanProps {
+interface ThumbnailStackProps {
   cardIds: (string | undefined)[];
   size: number;
   /** The part of each thumbnail's width that the next one covers. */
@@ -11,7 +11,7 @@ interface CardFanProps {
 }
 
 /** Decorative thumbnails, spread like a hand of cards. */
-export function CardFan({ cardIds, size, overlap }: CardFanProps): ReactElement {
+export function ThumbnailStack({ cardIds, size, overlap }: ThumbnailStackProps): ReactElement {
   return (
     <View aria-hidden className="flex-row justify-center">
       {cardIds.map((cardId, index) => {

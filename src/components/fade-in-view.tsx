@@ -4,14 +4,14 @@ import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } fro
 
 import { FADE_DURATION_MS } from "@/design-system/motion";
 
-interface FadeInProps {
+interface FadeInViewProps {
   delayMs?: number;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Fades in on mount. Under reduced motion Reanimated skips both the delay and the timing. */
-export function FadeIn({ delayMs = 0, style, children }: FadeInProps): ReactElement {
+export function FadeInView({ delayMs = 0, style, children }: FadeInViewProps): ReactElement {
   const opacity = useSharedValue(0);
   useEffect(() => {
     opacity.set(withDelay(delayMs, withTiming(1, { duration: FADE_DURATION_MS })));

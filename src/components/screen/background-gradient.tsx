@@ -2,20 +2,20 @@ import { memo, type ReactElement, useId, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Defs, RadialGradient, Rect, Stop } from "react-native-svg";
 
-import { FadeIn } from "@/components/fade-in";
+import { FadeInView } from "@/components/fade-in-view";
 import { colors, type Hue, hues } from "@/design-system/tokens";
 
 /** Soft light behind a screen's content. A new `hue` fades in over the previous one. */
-export const Backdrop = memo(function Backdrop({ hue }: { hue: Hue }): ReactElement {
+export const BackgroundGradient = memo(function BackgroundGradient({ hue }: { hue: Hue }): ReactElement {
   const [transition, setTransition] = useState({ from: hue, to: hue });
   if (transition.to !== hue) setTransition({ from: transition.to, to: hue });
   return (
     <View aria-hidden className="absolute left-0 right-0 top-0 h-[460px]">
       <Glow hue={transition.from} />
       {transition.to !== transition.from && (
-        <FadeIn key={transition.to} style={StyleSheet.absoluteFill}>
+        <FadeInView key={transition.to} style={StyleSheet.absoluteFill}>
           <Glow hue={transition.to} />
-        </FadeIn>
+        </FadeInView>
       )}
     </View>
   );
