@@ -12,21 +12,22 @@ import {
   typeText,
 } from "../support/actions";
 import { device } from "../support/device";
-import { createServices, createSession, getSharedExport } from "../support/fixtures";
 import { launchApp, openDraft, openRoute, PHONE, relaunchApp, TABLET } from "../support/launch-app";
 import {
+  getAccessibleNames,
   getAlert,
   getButton,
   getCheckbox,
   getHeading,
-  getNames,
+  getPhaseQueries,
   getSelectionBarLabels,
   getSessionTitles,
   getTileLabels,
   PHASE_NAMES,
   queryButton,
-  withinPhase,
 } from "../support/queries";
+import { buildSession } from "../support/sessions";
+import { createServices, getSharedExport } from "../support/stored-data";
 
 const CARD_LABELS = ["Overwhelmed", "Pressure in my head", "Fear", "Rest", "Five slow breaths"];
 
@@ -118,10 +119,12 @@ test.each([
 ])(
   "6. on a %s the board shows seven numbered phases, and Save puts it first in History",
   async (_, window) => {
-    await openRoute("/session", { sessions: [createSession({ title: "Earlier today" })] }, window);
+    await openRoute("/session", { sessions: [buildSession({ title: "Earlier today" })] }, window);
     await completeSevenSteps("The interview");
-    expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
-    CARD_LABELS.forEach((label, index) => expect(withinPhase(index + 2).getByText(label)).toBeOnTheScreen());
+    expect(getAccessibleNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+    CARD_LABELS.forEach((label, index) =>
+      expect(getPhaseQueries(index + 2).getByText(label)).toBeOnTheScreen(),
+    );
     await pressButton("Save");
     await pressButton("See it in History");
     expect(getSessionTitles()).toEqual(["The interview", "Earlier today"]);
@@ -150,7 +153,7 @@ test("8. with permission denied, reminders return to off and point to system set
 });
 
 test("9. Export shares a JSON file with both sessions and their selections", async () => {
-  const sessions = [createSession(), createSession({ names: ["Marta", "Luca"], localDate: "2027-03-09" })];
+  const sessions = [buildSession(), buildSession({ names: ["Marta", "Luca"], localDate: "2027-03-09" })];
   const services = await openRoute("/settings", { sessions });
   await pressButton("Export data");
   expect(services.fileSharer.sharedFiles).toMatchObject([{ type: "json" }]);
@@ -163,7 +166,7 @@ test("9. Export shares a JSON file with both sessions and their selections", asy
 });
 
 test("10. Delete all data empties History and Pinned and turns reminders off", async () => {
-  const data = { sessions: [createSession()], pinnedCardIds: ["need-rest"], reminders: { enabled: true } };
+  const data = { sessions: [buildSession()], pinnedCardIds: ["need-rest"], reminders: { enabled: true } };
   const { notifier } = await openRoute("/settings", data);
   await pressButton("Delete all data");
   await typeText("Type DELETE to confirm", "DELETE");
@@ -180,12 +183,12 @@ test("10. Delete all data empties History and Pinned and turns reminders off", a
 });
 
 test("11. after a switch to Italian, an existing board shows Italian card labels", async () => {
-  await openRoute("/settings", { sessions: [createSession({ title: "The interview" })] });
+  await openRoute("/settings", { sessions: [buildSession({ title: "The interview" })] });
   await pressRadio("Italiano");
   await pressTab("Home");
   await pressButton("The interview");
-  expect(withinPhase(4).getByText("Paura")).toBeOnTheScreen();
-  expect(withinPhase(5).getByText("Riposo")).toBeOnTheScreen();
+  expect(getPhaseQueries(4).getByText("Paura")).toBeOnTheScreen();
+  expect(getPhaseQueries(5).getByText("Riposo")).toBeOnTheScreen();
 });
 
 test("12. a run through every feature makes no network request", async () => {

@@ -22,9 +22,9 @@ export interface FakeStorage extends KeyValueStorage {
   failListKeys(): void;
   clearFailures(): void;
   /** Keeps matching reads pending until the returned function is called. */
-  holdReads(predicate?: KeyPredicate): () => void;
+  blockReads(predicate?: KeyPredicate): () => void;
   /** Keeps matching writes pending and unapplied until the returned function is called. */
-  holdWrites(predicate?: KeyPredicate): () => void;
+  blockWrites(predicate?: KeyPredicate): () => void;
 }
 
 const matchAllKeys: KeyPredicate = () => true;
@@ -104,28 +104,28 @@ export function createFakeStorage(initialEntries: Iterable<[string, string]> = [
       shouldFailAppliedWrite = matchNoKeys;
       shouldFailListKeys = false;
     },
-    holdReads: readBarrier.holdKeys,
-    holdWrites: writeBarrier.holdKeys,
+    blockReads: readBarrier.blockKeys,
+    blockWrites: writeBarrier.blockKeys,
   };
 }
 
 interface Barrier {
-  holdKeys(predicate?: KeyPredicate): () => void;
+  blockKeys(predicate?: KeyPredicate): () => void;
   waitForRelease(keys: string[]): Promise<unknown>;
 }
 
 function createBarrier(): Barrier {
-  const holds: { predicate: KeyPredicate; released: Promise<void> }[] = [];
+  const blocks: { predicate: KeyPredicate; released: Promise<void> }[] = [];
   return {
-    holdKeys(predicate = matchAllKeys) {
+    blockKeys(predicate = matchAllKeys) {
       let release = (): void => {};
       const released = new Promise<void>((resolve) => {
         release = resolve;
       });
-      holds.push({ predicate, released });
+      blocks.push({ predicate, released });
       return release;
     },
     waitForRelease: (keys) =>
-      Promise.all(holds.filter((hold) => keys.some(hold.predicate)).map((hold) => hold.released)),
+      Promise.all(blocks.filter((block) => keys.some(block.predicate)).map((block) => block.released)),
   };
 }

@@ -2,21 +2,23 @@ import { screen } from "expo-router/testing-library";
 
 import { BodyFigure } from "@/components/body-figure";
 import { getSkipCardId } from "@/domain/steps";
+import { isSessionKey } from "@/storage/keys";
 
 import { doubleTapButton, pressButton, pressDialogButton, pressHardwareBack } from "../support/actions";
-import { createDraft, createSession, getStoredValue, TODAY } from "../support/fixtures";
 import { advanceTime, openDraft, openRoute, openSession, relaunchApp } from "../support/launch-app";
 import {
+  getAccessibleNames,
   getAlert,
   getButton,
   getHeading,
-  getNames,
+  getPhaseQueries,
   getSessionTitles,
   getTexts,
   PHASE_NAMES,
   queryButton,
-  withinPhase,
 } from "../support/queries";
+import { buildDraft, buildSession, TODAY } from "../support/sessions";
+import { getStoredValue } from "../support/stored-data";
 
 const COUPLE = ["Marta", "Luca"];
 
@@ -24,46 +26,49 @@ describe("board", () => {
   test("it shows the description and the notes", async () => {
     await openSession("board", {
       description: "Two deadlines",
-      choices: { 4: [[{ cardId: "emotion-fear", note: "Of failing" }]] },
+      selections: { 4: [[{ cardId: "emotion-fear", note: "Of failing" }]] },
     });
-    expect(withinPhase(1).getByText("Two deadlines")).toBeOnTheScreen();
-    expect(withinPhase(4).getByText("Of failing")).toBeOnTheScreen();
+    expect(getPhaseQueries(1).getByText("Two deadlines")).toBeOnTheScreen();
+    expect(getPhaseQueries(4).getByText("Of failing")).toBeOnTheScreen();
   });
 
   test("a collective board groups each phase's cards by participant", async () => {
     await openSession("board", { names: COUPLE });
-    const texts = getTexts(withinPhase(4).getAllByText(/^(Marta|Luca|Fear|Sadness)$/));
+    const texts = getTexts(getPhaseQueries(4).getAllByText(/^(Marta|Luca|Fear|Sadness)$/));
     expect(texts).toEqual(["Marta", "Fear", "Luca", "Sadness"]);
   });
 
   test("its body figure glows where the selected cards are", async () => {
-    await openSession("board", { choices: { 3: [["sensation-tight-chest", "sensation-queasy"]] } });
-    expect(withinPhase(3).UNSAFE_getByType(BodyFigure).props.highlightedRegions).toEqual(["chest", "belly"]);
+    await openSession("board", { selections: { 3: [["sensation-tight-chest", "sensation-queasy"]] } });
+    expect(getPhaseQueries(3).UNSAFE_getByType(BodyFigure).props.highlightedRegions).toEqual([
+      "chest",
+      "belly",
+    ]);
   });
 
   test("a card that the app no longer bundles has a placeholder", async () => {
-    await openSession("board", { choices: { 5: [["need-withdrawn"]] } });
-    expect(withinPhase(5).getByText("Card no longer available")).toBeOnTheScreen();
+    await openSession("board", { selections: { 5: [["need-withdrawn"]] } });
+    expect(getPhaseQueries(5).getByText("Card no longer available")).toBeOnTheScreen();
   });
 
   test("a custom phrase stays as written in another language", async () => {
-    const session = createSession({ choices: { 7: [[{ customText: "One call is enough." }]] } });
+    const session = buildSession({ selections: { 7: [[{ customText: "One call is enough." }]] } });
     await openRoute(`/board/${session.id}`, { sessions: [session], language: "es" });
-    expect(withinPhase(7).getByText("One call is enough.")).toBeOnTheScreen();
+    expect(getPhaseQueries(7).getByText("One call is enough.")).toBeOnTheScreen();
   });
 
   test("an individual board never shows the stored English name Me in another language", async () => {
-    await openRoute("/session", { draft: createDraft("board"), language: "it" });
-    expect(withinPhase(4).getByText("Paura")).toBeOnTheScreen();
+    await openRoute("/session", { draft: buildDraft("board"), language: "it" });
+    expect(getPhaseQueries(4).getByText("Paura")).toBeOnTheScreen();
     expect(screen.queryAllByText("Me")).toEqual([]);
   });
 
   test("common ground lists needs first, with who chose each card and one question", async () => {
-    const choices = {
+    const selections = {
       2: [["feeling-calm"], ["feeling-calm"], ["feeling-calm"]],
       5: [["need-space"], ["need-rest"], ["need-space"]],
     };
-    await openSession("board", { names: ["Marta", "Luca", "Inés"], choices });
+    await openSession("board", { names: ["Marta", "Luca", "Inés"], selections });
     const texts = getTexts(screen.getAllByText(/^(Space|Calm|Marta, Inés|Everyone)$/));
     expect(texts.slice(0, 4)).toEqual(["Space", "Marta, Inés", "Calm", "Everyone"]);
     expect(screen.getByText("What would one small step toward this look like?")).toBeOnTheScreen();
@@ -71,7 +76,7 @@ describe("board", () => {
 
   test("with only the skip card in common, the board has one kind sentence", async () => {
     const skipCardId = getSkipCardId("need");
-    await openSession("board", { names: COUPLE, choices: { 5: [[skipCardId], [skipCardId]] } });
+    await openSession("board", { names: COUPLE, selections: { 5: [[skipCardId], [skipCardId]] } });
     expect(screen.getByText(/You each see this in your own way/)).toBeOnTheScreen();
   });
 
@@ -82,7 +87,7 @@ describe("board", () => {
   });
 
   test("Continue returns to a board that was reached but not saved", async () => {
-    await openRoute("/", { draft: createDraft("board") });
+    await openRoute("/", { draft: buildDraft("board") });
     await pressButton("Continue");
     expect(getButton("Save")).toBeOnTheScreen();
   });
@@ -99,7 +104,7 @@ describe("Save", () => {
   test("a draft from an earlier day is completed on the day of Save", async () => {
     const services = await openDraft("board", { localDate: "2027-03-01" });
     await pressButton("Save");
-    const sessionKey = [...services.storage.entries.keys()].find((key) => key.startsWith("session/"))!;
+    const sessionKey = [...services.storage.entries.keys()].find(isSessionKey)!;
     expect(getStoredValue(services, sessionKey).completedLocalDate).toBe(TODAY);
   });
 
@@ -112,7 +117,7 @@ describe("Save", () => {
   });
 
   test("a double tap on Finish does not save", async () => {
-    await openDraft(7, { choices: { 7: [["phrase-one-step"]] } });
+    await openDraft(7, { selections: { 7: [["phrase-one-step"]] } });
     await doubleTapButton("Finish", "Save");
     expect(getButton("Save")).toBeOnTheScreen();
   });
@@ -128,7 +133,7 @@ describe("Save", () => {
     services.storage.failWrites();
     await pressButton("Save");
     expect(getAlert(/The board couldn’t be saved/)).toBeOnTheScreen();
-    expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+    expect(getAccessibleNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
     services.storage.clearFailures();
     await pressButton("Retry");
     await relaunchApp(services);
@@ -137,7 +142,7 @@ describe("Save", () => {
 
   test("the confirmation waits for the write", async () => {
     const { storage } = await openDraft("board");
-    const releaseWrites = storage.holdWrites();
+    const releaseWrites = storage.blockWrites();
     await pressButton("Save");
     expect(screen.queryByText("Board saved")).toBeNull();
     releaseWrites();
@@ -149,12 +154,17 @@ describe("Save", () => {
 describe("saved board", () => {
   test("it is read-only except for deletion", async () => {
     await openSession("board");
-    expect(getNames("button").sort()).toEqual(["Back", "Delete session", "Need help?", "Share image"]);
+    expect(getAccessibleNames("button").sort()).toEqual([
+      "Back",
+      "Delete session",
+      "Need help?",
+      "Share image",
+    ]);
   });
 
   test("Delete removes the session from History and storage, and pins remain", async () => {
     const services = await openRoute("/history", {
-      sessions: [createSession()],
+      sessions: [buildSession()],
       pinnedCardIds: ["need-rest"],
     });
     await pressButton("Too much at once");

@@ -13,19 +13,20 @@ import {
   pressRadio,
   typeText,
 } from "../support/actions";
-import { createDraft, getStoredValue } from "../support/fixtures";
 import { openDraft, openRoute, relaunchApp } from "../support/launch-app";
 import {
+  getAccessibleNames,
   getAlert,
   getAnnouncements,
   getButton,
   getCheckbox,
   getHeading,
-  getNames,
   getSelectionBarLabels,
   getSessionTitles,
   queryButton,
 } from "../support/queries";
+import { buildDraft } from "../support/sessions";
+import { getStoredValue } from "../support/stored-data";
 
 const COUPLE = ["Marta", "Luca"];
 const TRIO = ["Marta", "Luca", "Inés"];
@@ -97,7 +98,7 @@ describe("participant list", () => {
   });
 
   test("after a person is added, the flow resumes at that person's first turn", async () => {
-    await openDraft("participants", { names: COUPLE, choices: FEELINGS_OF_TRIO });
+    await openDraft("participants", { names: COUPLE, selections: FEELINGS_OF_TRIO });
     await pressButton("Add a person");
     await typeText("Name of person 3", "Inés");
     await pressButton("Continue");
@@ -106,7 +107,7 @@ describe("participant list", () => {
   });
 
   test("removing a person with selections asks first, then removes their cards too", async () => {
-    const services = await openDraft("participants", { names: TRIO, choices: FEELINGS_OF_TRIO });
+    const services = await openDraft("participants", { names: TRIO, selections: FEELINGS_OF_TRIO });
     await pressButton("Remove Luca");
     expect(getTypedNames()).toEqual(TRIO);
     await pressDialogButton("Remove");
@@ -119,13 +120,13 @@ describe("participant list", () => {
 
 describe("turns", () => {
   test("a turn shows only that person's selections", async () => {
-    await openDraft(2, { names: TRIO, turnIndex: 1, choices: FEELINGS_OF_TRIO });
+    await openDraft(2, { names: TRIO, turnIndex: 1, selections: FEELINGS_OF_TRIO });
     expect(getCheckbox("Drained")).not.toBeChecked();
     expect(getSelectionBarLabels()).toEqual(["Calm"]);
   });
 
   test("Next person changes the turn bar and is announced", async () => {
-    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await openDraft(2, { names: TRIO, selections: FEELINGS_OF_TRIO });
     await pressButton("Next person");
     expect(screen.getByText("Luca’s turn")).toBeOnTheScreen();
     expect(screen.getByText("2 of 3")).toBeOnTheScreen();
@@ -133,7 +134,7 @@ describe("turns", () => {
   });
 
   test("Next person resets the search and the filter", async () => {
-    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await openDraft(2, { names: TRIO, selections: FEELINGS_OF_TRIO });
     await typeText("Search feelings", "burnout");
     await pressRadio("Low");
     await pressButton("Next person");
@@ -142,13 +143,13 @@ describe("turns", () => {
   });
 
   test("a double tap on Next person does not skip a person", async () => {
-    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await openDraft(2, { names: TRIO, selections: FEELINGS_OF_TRIO });
     await doubleTapButton("Next person");
     expect(screen.getByText("Luca’s turn")).toBeOnTheScreen();
   });
 
   test("a double tap on Done in the notes does not pass the turn", async () => {
-    await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    await openDraft(2, { names: TRIO, selections: FEELINGS_OF_TRIO });
     await pressButton("Notes");
     await doubleTapButton("Done", "Next person");
     expect(screen.getByText("Marta’s turn")).toBeOnTheScreen();
@@ -164,7 +165,7 @@ describe("turns", () => {
   });
 
   test("after a force-quit, Continue returns to the same turn", async () => {
-    const services = await openDraft(2, { names: TRIO, choices: FEELINGS_OF_TRIO });
+    const services = await openDraft(2, { names: TRIO, selections: FEELINGS_OF_TRIO });
     await pressButton("Next person");
     await relaunchApp(services);
     await pressButton("Continue");
@@ -203,15 +204,15 @@ describe("turns", () => {
 
 describe("the owner's privacy", () => {
   test("a turn shows no tabs, no Pinned filter and no earlier pin", async () => {
-    await openRoute("/", { draft: createDraft(2, { names: COUPLE }), pinnedCardIds: ["feeling-drained"] });
+    await openRoute("/", { draft: buildDraft(2, { names: COUPLE }), pinnedCardIds: ["feeling-drained"] });
     await pressButton("Continue");
-    expect(getNames("tab")).toEqual([]);
-    expect(getNames("radio")).not.toContain("Pinned");
+    expect(getAccessibleNames("tab")).toEqual([]);
+    expect(getAccessibleNames("radio")).not.toContain("Pinned");
     expect(getCheckbox("Drained")).not.toHaveAccessibleName(/Pinned/);
   });
 
   test("a long press neither reveals nor removes an earlier pin", async () => {
-    const draft = createDraft(2, { names: COUPLE });
+    const draft = buildDraft(2, { names: COUPLE });
     const { storage } = await openRoute("/session", { draft, pinnedCardIds: ["feeling-drained"] });
     await longPressCard("feeling-drained");
     expect(getAnnouncements().at(-1)).toBe("Drained pinned");
@@ -225,7 +226,7 @@ describe("the owner's privacy", () => {
   });
 
   test("the next participant does not see a card pinned during this turn", async () => {
-    await openDraft(2, { names: COUPLE, choices: { 2: [["feeling-calm"], []] } });
+    await openDraft(2, { names: COUPLE, selections: { 2: [["feeling-calm"], []] } });
     await longPressCard("feeling-drained");
     await pressButton("Next person");
     expect(getCheckbox("Drained")).not.toHaveAccessibleName(/Pinned/);

@@ -6,23 +6,17 @@ import { type ExportContent, serializeExport } from "@/storage/serialize-export"
 
 import type { FakeServices } from "../fakes/create-fake-services";
 import { pressButton, pressDialogButton, pressTab, typeText } from "../support/actions";
-import {
-  createDraft,
-  createServices,
-  createSession,
-  getSharedExport,
-  getStoredValue,
-  type StoredData,
-} from "../support/fixtures";
 import { advanceTime, launchApp, openDraft, openRoute } from "../support/launch-app";
-import { getAlert, getButton, getHeading, getNames, getSessionTitles } from "../support/queries";
+import { getAccessibleNames, getAlert, getButton, getHeading, getSessionTitles } from "../support/queries";
+import { buildDraft, buildSession } from "../support/sessions";
+import { createServices, getSharedExport, getStoredValue, type StoredData } from "../support/stored-data";
 
 const SESSIONS = [
-  createSession({ title: "Today" }),
-  createSession({ title: "Monday", localDate: "2027-03-08" }),
+  buildSession({ title: "Today" }),
+  buildSession({ title: "Monday", localDate: "2027-03-08" }),
 ];
 const SESSION_KEY = getSessionKey(SESSIONS[1]!);
-const ALL_DATA = { sessions: SESSIONS, draft: createDraft(1), pinnedCardIds: ["need-rest"], reminders: {} };
+const ALL_DATA = { sessions: SESSIONS, draft: buildDraft(1), pinnedCardIds: ["need-rest"], reminders: {} };
 const TRUNCATED_JSON = '{"schemaVersion":1,"val';
 const EXPORT_TEXT = createExportText({ sessions: SESSIONS });
 
@@ -56,7 +50,7 @@ describe("storage faults", () => {
     services.storage.clearFailures();
     await pressButton("Retry");
     expect(getStoredValue(services, "draft").title).toBe("The interview");
-    expect(getNames("alert")).toEqual([]);
+    expect(getAccessibleNames("alert")).toEqual([]);
   });
 
   test.each(Object.values(DOCUMENT_KEYS))("with unreadable %s, the app opens and says so", async (key) => {
@@ -84,7 +78,7 @@ describe("storage faults", () => {
     await openWithTruncatedValue("/", SESSION_KEY);
     await pressButton("Not now");
     await pressTab("History");
-    expect(getNames("alert")).toEqual([]);
+    expect(getAccessibleNames("alert")).toEqual([]);
   });
 
   test("Retry on the mode choice reads the sessions", async () => {
@@ -93,7 +87,7 @@ describe("storage faults", () => {
     await launchApp(services, { url: "/session" });
     services.storage.clearFailures();
     await pressButton("Retry");
-    expect(getNames("alert")).toEqual([]);
+    expect(getAccessibleNames("alert")).toEqual([]);
   });
 
   test("a retry that finds no draft continues to the mode choice", async () => {
@@ -107,7 +101,7 @@ describe("storage faults", () => {
   });
 
   test("a draft whose read failed is replaced only after a question", async () => {
-    const services = createServices({ draft: createDraft(1) });
+    const services = createServices({ draft: buildDraft(1) });
     services.storage.failReads((key) => key === "draft");
     await launchApp(services);
     await pressButton("Start your first session");
@@ -126,7 +120,7 @@ describe("export", () => {
 
   test("it includes an incomplete draft and the pins", async () => {
     const services = await openRoute("/settings", {
-      draft: createDraft(1, { title: "" }),
+      draft: buildDraft(1, { title: "" }),
       pinnedCardIds: ["need-rest"],
     });
     await pressButton("Export data");
@@ -163,7 +157,7 @@ describe("export", () => {
 describe("restore", () => {
   test("it shows what the file would add before it writes anything", async () => {
     const pins = [{ cardId: "need-rest", pinnedAt: "2027-03-01T09:00:00.000Z" }];
-    const text = createExportText({ sessions: SESSIONS, draft: createDraft(2), pins });
+    const text = createExportText({ sessions: SESSIONS, draft: buildDraft(2), pins });
     const { storage } = await chooseFile({ text });
     for (const line of ["2 sessions", "1 unfinished session", "1 pinned card"])
       expect(screen.getByText(line)).toBeOnTheScreen();
@@ -171,7 +165,7 @@ describe("restore", () => {
   });
 
   test("Restore merges the file's sessions with those on the phone", async () => {
-    const sessions = [SESSIONS[0]!, createSession({ title: "Tuesday", localDate: "2027-03-09" })];
+    const sessions = [SESSIONS[0]!, buildSession({ title: "Tuesday", localDate: "2027-03-09" })];
     await chooseFile({ text: EXPORT_TEXT }, { sessions });
     await pressButton("Restore");
     await pressButton("Done");
@@ -181,11 +175,11 @@ describe("restore", () => {
   test("a file that was restored before adds nothing", async () => {
     await chooseFile({ text: EXPORT_TEXT }, { sessions: SESSIONS });
     expect(getHeading("Nothing new to add")).toBeOnTheScreen();
-    expect(getNames("button")).not.toContain("Restore");
+    expect(getAccessibleNames("button")).not.toContain("Restore");
   });
 
   test("it says that the file's draft is left out when one exists", async () => {
-    await chooseFile({ text: createExportText({ draft: createDraft(2) }) }, { draft: createDraft(1) });
+    await chooseFile({ text: createExportText({ draft: buildDraft(2) }) }, { draft: buildDraft(1) });
     expect(screen.getByText(/unfinished session is left out/)).toBeOnTheScreen();
   });
 
@@ -214,16 +208,16 @@ describe("restore", () => {
 
   test("cancelling the file picker shows no message", async () => {
     await chooseFile(null);
-    expect(getNames("alert")).toEqual([]);
+    expect(getAccessibleNames("alert")).toEqual([]);
     expect(getButton("Choose a file")).toBeEnabled();
   });
 
   test("a long restore shows its progress", async () => {
-    const sessions = Array.from({ length: 60 }, () => createSession());
+    const sessions = Array.from({ length: 60 }, () => buildSession());
     const { storage } = await chooseFile({ text: createExportText({ sessions }) });
-    const releaseWrites = storage.holdWrites((key) => key === getSessionKey(sessions.at(-1)!));
+    const releaseWrites = storage.blockWrites((key) => key === getSessionKey(sessions.at(-1)!));
     await pressButton("Restore");
-    expect(getNames("progressbar")).toEqual(["Restoring 50 of 60…"]);
+    expect(getAccessibleNames("progressbar")).toEqual(["Restoring 50 of 60…"]);
     releaseWrites();
     await advanceTime();
     expect(getHeading("Restored")).toBeOnTheScreen();

@@ -17,22 +17,23 @@ import {
 } from "../support/actions";
 import { takeConsoleMessages } from "../support/console-messages";
 import { device } from "../support/device";
-import { createDraft, createSession, getStoredValue } from "../support/fixtures";
 import { launchApp, openDraft, openRoute, openSession } from "../support/launch-app";
 import {
+  getAccessibleNames,
   getAnnouncements,
   getButton,
   getCheckbox,
   getHeading,
-  getNames,
   getSelectionBarLabels,
   getTileLabels,
   PHASE_NAMES,
 } from "../support/queries";
+import { buildDraft, buildSession } from "../support/sessions";
+import { getStoredValue } from "../support/stored-data";
 
 const SMALL_PHONE = { width: 320, height: 568, fontScale: 1 };
 const LARGE_TEXT_PHONE = { ...SMALL_PHONE, fontScale: 2 };
-const CHOSEN_FEELING = { choices: { 2: [["feeling-drained"]] } };
+const CHOSEN_FEELING = { selections: { 2: [["feeling-drained"]] } };
 
 // The module objects of the mocks, on which a spy sees the app's calls.
 const localization = jest.requireMock("expo-localization");
@@ -45,12 +46,12 @@ describe("deep links", () => {
   });
 
   test("a draft stored past an incomplete step opens at that step", async () => {
-    await openDraft(6, { choices: { 4: [[]] } });
+    await openDraft(6, { selections: { 4: [[]] } });
     expect(screen.getByText("Step 4 of 7")).toBeOnTheScreen();
   });
 
   test.each(["/session/notes", "/session/custom-phrase"])("%s before its step opens Home", async (url) => {
-    await openRoute(url, { draft: createDraft(1) });
+    await openRoute(url, { draft: buildDraft(1) });
     expect(getHeading("Pick up where you left off")).toBeOnTheScreen();
   });
 
@@ -67,8 +68,8 @@ describe("deep links", () => {
   });
 
   test("a board that is not among the recent sessions opens once history has loaded", async () => {
-    const oldSession = createSession({ title: "Long ago", localDate: "2020-01-01" });
-    const sessions = [createSession(), createSession(), createSession(), oldSession];
+    const oldSession = buildSession({ title: "Long ago", localDate: "2020-01-01" });
+    const sessions = [buildSession(), buildSession(), buildSession(), oldSession];
     await openRoute(`/board/${oldSession.id}`, { sessions });
     expect(screen.getByText("Long ago")).toBeOnTheScreen();
   });
@@ -88,7 +89,7 @@ test("hardware Back on the notes returns to their step, not the previous one", a
 });
 
 test("a screen that throws shows the translated recovery screen, and the draft survives", async () => {
-  await openRoute("/session", { draft: createDraft(1), language: "it" });
+  await openRoute("/session", { draft: buildDraft(1), language: "it" });
   await typeText(/titolo/, "Il colloquio");
   // The help screen calls `getCalendars` while it renders.
   const getCalendars = jest.spyOn(localization, "getCalendars").mockImplementation(() => {
@@ -140,7 +141,7 @@ describe("screen reader", () => {
 
   test("the limit is announced", async () => {
     const fiveFeelings = ["calm", "okay", "safe", "rested", "present"].map((name) => `feeling-${name}`);
-    await openDraft(2, { choices: { 2: [fiveFeelings] } });
+    await openDraft(2, { selections: { 2: [fiveFeelings] } });
     await pressCheckbox("Drained");
     expect(getAnnouncements().at(-1)).toMatch(/^You can choose up to 5 cards/);
   });
@@ -152,7 +153,7 @@ describe("screen reader", () => {
   });
 
   test("a failed autosave is announced once, although Home stays mounted below the step", async () => {
-    const { storage } = await openRoute("/", { draft: createDraft(1) });
+    const { storage } = await openRoute("/", { draft: buildDraft(1) });
     await pressButton("Continue");
     storage.failWrites();
     await typeText("Give it a title", "The interview");
@@ -175,7 +176,7 @@ describe("screen reader", () => {
 });
 
 test("a long press during a step pins the card to the session without selecting it", async () => {
-  const draft = createDraft(2);
+  const draft = buildDraft(2);
   const services = await openRoute("/session", { draft });
   await longPressCard("feeling-drained");
   expect(getStoredValue(services, "pins")).toMatchObject([
@@ -227,7 +228,7 @@ describe("font scale 2 at 320 points", () => {
 
   test("the board shows all seven phases", async () => {
     await openSession("board", { names: ["Marta", "Luca"] }, LARGE_TEXT_PHONE);
-    expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+    expect(getAccessibleNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
   });
 });
 

@@ -12,21 +12,22 @@ import {
   pressRadio,
   typeText,
 } from "../support/actions";
-import { createDraft, getStoredValue } from "../support/fixtures";
 import { advanceTime, openDraft, openRoute, relaunchApp } from "../support/launch-app";
 import {
+  getAccessibleNames,
   getAlert,
   getButton,
   getCheckbox,
   getHeading,
-  getNames,
   getSelectionBarLabels,
   getTileLabels,
   queryButton,
 } from "../support/queries";
+import { buildDraft } from "../support/sessions";
+import { getStoredValue } from "../support/stored-data";
 
 const SKIP_LABEL = "I can’t say right now";
-const NOTED_FEELING = { choices: { 2: [[{ cardId: "feeling-drained", note: "Since Monday" }]] } };
+const NOTED_FEELING = { selections: { 2: [[{ cardId: "feeling-drained", note: "Since Monday" }]] } };
 
 describe("steps", () => {
   test.each([
@@ -47,12 +48,12 @@ describe("steps", () => {
   });
 
   test("step 4 repeats the feelings in one line", async () => {
-    await openDraft(4, { choices: { 2: [["feeling-drained", "feeling-lonely"]] } });
+    await openDraft(4, { selections: { 2: [["feeling-drained", "feeling-lonely"]] } });
     expect(screen.getByText("You feel: Drained · Lonely")).toBeOnTheScreen();
   });
 
   test("step 6 repeats the needs in one line", async () => {
-    await openDraft(6, { choices: { 5: [["need-rest", "need-space"]] } });
+    await openDraft(6, { selections: { 5: [["need-rest", "need-space"]] } });
     expect(screen.getByText("You need: Rest · Space")).toBeOnTheScreen();
   });
 
@@ -70,7 +71,7 @@ describe("steps", () => {
   });
 
   test("a double tap on Next step does not skip a step that is already complete", async () => {
-    await openDraft(4, { choices: { 4: [["emotion-fear"]], 5: [["need-rest"]] } });
+    await openDraft(4, { selections: { 4: [["emotion-fear"]], 5: [["need-rest"]] } });
     await doubleTapButton("Next step");
     expect(screen.getByText("Step 5 of 7")).toBeOnTheScreen();
   });
@@ -80,7 +81,7 @@ describe("situation", () => {
   test("a suggestion fills an empty title, and the suggestions then go", async () => {
     await openDraft(1, { title: "" });
     const suggestions = ["Work", "Family", "My partner", "Health", "Hard to say"];
-    expect(getNames("button")).toEqual(expect.arrayContaining(suggestions));
+    expect(getAccessibleNames("button")).toEqual(expect.arrayContaining(suggestions));
     await pressButton("My partner");
     expect(screen.getByLabelText("Give it a title")).toHaveDisplayValue("My partner");
     expect(queryButton("Work")).toBeNull();
@@ -117,7 +118,7 @@ describe("card grid", () => {
   });
 
   test("tapping a selected card unselects it", async () => {
-    await openDraft(2, { choices: { 2: [["feeling-drained"]] } });
+    await openDraft(2, { selections: { 2: [["feeling-drained"]] } });
     await pressCheckbox("Drained");
     expect(getCheckbox("Drained")).not.toBeChecked();
     expect(getButton("Next step")).toBeDisabled();
@@ -137,7 +138,7 @@ describe("card grid", () => {
   });
 
   test("the Pinned chip shows the pinned cards of this deck", async () => {
-    await openRoute("/session", { draft: createDraft(2), pinnedCardIds: ["feeling-lonely", "need-rest"] });
+    await openRoute("/session", { draft: buildDraft(2), pinnedCardIds: ["feeling-lonely", "need-rest"] });
     await pressRadio("Pinned");
     expect(getTileLabels()).toEqual(["Lonely"]);
   });
@@ -176,14 +177,14 @@ describe("card grid", () => {
   });
 
   test("the skip card replaces the other selections and completes the step", async () => {
-    await openDraft(2, { choices: { 2: [["feeling-drained", "feeling-calm"]] } });
+    await openDraft(2, { selections: { 2: [["feeling-drained", "feeling-calm"]] } });
     await pressCheckbox(SKIP_LABEL);
     expect(getSelectionBarLabels()).toEqual([SKIP_LABEL]);
     expect(getButton("Next step")).toBeEnabled();
   });
 
   test("a card replaces the skip card", async () => {
-    await openDraft(2, { choices: { 2: [[getSkipCardId("feeling")]] } });
+    await openDraft(2, { selections: { 2: [[getSkipCardId("feeling")]] } });
     await pressCheckbox("Drained");
     expect(getSelectionBarLabels()).toEqual(["Drained"]);
   });
@@ -191,14 +192,14 @@ describe("card grid", () => {
 
 describe("selection bar", () => {
   test("it removes a selection that the search hides from the grid", async () => {
-    await openDraft(2, { choices: { 2: [["feeling-drained", "feeling-calm"]] } });
+    await openDraft(2, { selections: { 2: [["feeling-drained", "feeling-calm"]] } });
     await typeText("Search feelings", "zzz");
     await pressButton("Remove Drained");
     expect(getSelectionBarLabels()).toEqual(["Calm"]);
   });
 
   test("a note survives a force-quit without the field losing focus", async () => {
-    const services = await openDraft(2, { choices: { 2: [["feeling-drained"]] } });
+    const services = await openDraft(2, { selections: { 2: [["feeling-drained"]] } });
     await pressButton("Notes");
     await typeText("Note for Drained", "Since Mon");
     await relaunchApp(services, { url: "/session/notes" });
@@ -218,13 +219,13 @@ describe("selection bar", () => {
 
 describe("closing phrase", () => {
   test("a second phrase replaces the first", async () => {
-    await openDraft(7, { choices: { 7: [["phrase-one-step"]] } });
+    await openDraft(7, { selections: { 7: [["phrase-one-step"]] } });
     await pressRadio("I can ask for help with this.");
     expect(getSelectionBarLabels()).toEqual(["I can ask for help with this."]);
   });
 
   test("a custom phrase replaces the card and completes the step", async () => {
-    await openDraft(7, { choices: { 7: [["phrase-one-step"]] } });
+    await openDraft(7, { selections: { 7: [["phrase-one-step"]] } });
     await pressButton("Write my own");
     await typeText("Your phrase", "One call is enough.");
     await pressButton("Done");

@@ -3,9 +3,10 @@ import { screen } from "expo-router/testing-library";
 import { createFakeServices } from "../fakes/create-fake-services";
 import { pressButton, pressCheckbox, pressControl, pressRadio, returnToForeground } from "../support/actions";
 import { device } from "../support/device";
-import { createDraft, createServices, getStoredValue } from "../support/fixtures";
 import { launchApp, openDraft, openRoute, relaunchApp } from "../support/launch-app";
-import { getAlert, getButton, getCheckbox, getNames } from "../support/queries";
+import { getAccessibleNames, getAlert, getButton, getCheckbox } from "../support/queries";
+import { buildDraft } from "../support/sessions";
+import { createServices, getStoredValue } from "../support/stored-data";
 
 const TWO_REMINDERS = { reminders: { enabled: true, weekdays: [1, 7] } };
 
@@ -38,9 +39,9 @@ describe("language", () => {
   test("a chosen language applies at once and after a relaunch", async () => {
     const services = await openRoute("/settings");
     await pressRadio("Español");
-    expect(getNames("tab")).toEqual(["Inicio", "Cartas", "Historial", "Ajustes"]);
+    expect(getAccessibleNames("tab")).toEqual(["Inicio", "Cartas", "Historial", "Ajustes"]);
     await relaunchApp(services);
-    expect(getNames("tab")).toContain("Ajustes");
+    expect(getAccessibleNames("tab")).toContain("Ajustes");
   });
 });
 
@@ -52,9 +53,9 @@ describe("care", () => {
     [
       "the participant list",
       "/session",
-      createServices({ draft: createDraft("participants", { names: ["A", "B"] }) }),
+      createServices({ draft: buildDraft("participants", { names: ["A", "B"] }) }),
     ],
-    ["the board", "/session", createServices({ draft: createDraft("board") })],
+    ["the board", "/session", createServices({ draft: buildDraft("board") })],
   ])("Need help? on %s opens the crisis notice", async (_, url, services) => {
     await launchApp(services, { url });
     await pressButton("Need help?");
@@ -72,7 +73,7 @@ describe("care", () => {
     device.calendar.timeZone = "Europe/Paris";
     await openRoute("/help");
     expect(screen.getByText(/no numbers for your region/)).toBeOnTheScreen();
-    expect(getNames("button", /^Call /)).toEqual([]);
+    expect(getAccessibleNames("button", /^Call /)).toEqual([]);
   });
 
   test("after another region is picked, Call dials its number with the leading zero", async () => {
@@ -96,7 +97,7 @@ describe("care", () => {
     await pressCheckbox("Tight chest");
     await relaunchApp(services, { url: "/session" });
     await pressCheckbox("Tight chest");
-    expect(getNames("alert")).toEqual([]);
+    expect(getAccessibleNames("alert")).toEqual([]);
   });
 
   test("Settings shows the care disclaimer and the crisis notice", async () => {
@@ -138,7 +139,7 @@ describe("reminders", () => {
   test("in a week that starts on Sunday, Sunday comes first and is ISO weekday 7", async () => {
     device.calendar.firstWeekday = 1;
     const { notifier } = await openRoute("/settings", { reminders: { enabled: true } });
-    expect(getNames("checkbox")[0]).toBe("Sunday");
+    expect(getAccessibleNames("checkbox")[0]).toBe("Sunday");
     await pressCheckbox("Sunday");
     expect(notifier.scheduled).toMatchObject([{ weekday: 1 }, { weekday: 7 }]);
   });

@@ -1,14 +1,14 @@
 import { createFullSession } from "../../dev/samples/sample-sessions";
 import { pressButton, pressControl, pressRadio } from "../support/actions";
-import { TODAY } from "../support/fixtures";
 import { openDraft, openRoute, openSession, relaunchApp } from "../support/launch-app";
-import { getAlert, getNames, getTexts, PHASE_NAMES, withinImage } from "../support/queries";
+import { getAccessibleNames, getAlert, getImageQueries, getTexts, PHASE_NAMES } from "../support/queries";
+import { TODAY } from "../support/sessions";
 
 const COUPLE = ["Marta", "Luca"];
 const NOTES_SWITCH = "Include notes and description";
 const PRIVATE_TEXTS = {
   description: "Two deadlines",
-  choices: {
+  selections: {
     4: [[{ cardId: "emotion-fear", note: "Of failing" }], [{ cardId: "emotion-anger", note: "At myself" }]],
   },
 };
@@ -16,9 +16,9 @@ const PRIVATE_TEXTS = {
 test("the image has the app's name, the date, the title, seven phases and no buttons", async () => {
   await openSession("share", { localDate: "2027-01-08" });
   for (const text of ["Sentiero", "8 January 2027", "Too much at once"])
-    expect(withinImage().getByText(text)).toBeOnTheScreen();
-  expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
-  expect(withinImage().queryAllByRole("button")).toEqual([]);
+    expect(getImageQueries().getByText(text)).toBeOnTheScreen();
+  expect(getAccessibleNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+  expect(getImageQueries().queryAllByRole("button")).toEqual([]);
 });
 
 test("an unsaved board is shared as one PNG, and the capture is released", async () => {
@@ -31,26 +31,26 @@ test("an unsaved board is shared as one PNG, and the capture is released", async
 
 test("notes and description are left out until the switch adds them", async () => {
   await openSession("share", PRIVATE_TEXTS);
-  expect(withinImage().queryAllByText(/Two deadlines|Of failing/)).toEqual([]);
+  expect(getImageQueries().queryAllByText(/Two deadlines|Of failing/)).toEqual([]);
   await pressControl("switch", NOTES_SWITCH);
-  expect(withinImage().getAllByText(/Two deadlines|Of failing/)).toHaveLength(2);
+  expect(getImageQueries().getAllByText(/Two deadlines|Of failing/)).toHaveLength(2);
 });
 
 test("the image of everyone has no notes and no switch to add them", async () => {
   await openSession("share", { names: COUPLE, ...PRIVATE_TEXTS });
-  expect(getTexts(withinImage().getAllByText(/^(Fear|Anger|Of failing|At myself)$/))).toEqual([
+  expect(getTexts(getImageQueries().getAllByText(/^(Fear|Anger|Of failing|At myself)$/))).toEqual([
     "Fear",
     "Anger",
   ]);
-  expect(getNames("switch")).toEqual([]);
+  expect(getAccessibleNames("switch")).toEqual([]);
 });
 
 test("one person's image has nothing of the others", async () => {
   await openSession("share", { names: COUPLE, ...PRIVATE_TEXTS });
   await pressRadio("Luca");
   await pressControl("switch", NOTES_SWITCH);
-  expect(withinImage().getByText("At myself")).toBeOnTheScreen();
-  expect(withinImage().queryAllByText(/Marta|Fear|Of failing/)).toEqual([]);
+  expect(getImageQueries().getByText("At myself")).toBeOnTheScreen();
+  expect(getImageQueries().queryAllByText(/Marta|Fear|Of failing/)).toEqual([]);
 });
 
 test("choosing another person turns the notes off again", async () => {
@@ -58,7 +58,7 @@ test("choosing another person turns the notes off again", async () => {
   await pressRadio("Luca");
   await pressControl("switch", NOTES_SWITCH);
   await pressRadio("Marta");
-  expect(withinImage().queryByText("Of failing")).toBeNull();
+  expect(getImageQueries().queryByText("Of failing")).toBeNull();
 });
 
 test("a failed capture says so", async () => {
@@ -80,6 +80,6 @@ test("the largest board is shared with all seven phases", async () => {
   const session = createFullSession({ seed: 1, completedAt: new Date(`${TODAY}T08:00`), language: "en" });
   const { fileSharer } = await openRoute(`/share/${session.id}`, { sessions: [session] });
   await pressButton("Share");
-  expect(getNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
+  expect(getAccessibleNames("heading", /^\d\. /)).toEqual(PHASE_NAMES);
   expect(fileSharer.sharedFiles).toMatchObject([{ type: "png" }]);
 });

@@ -4,27 +4,28 @@ import { getSkipCardId } from "@/domain/steps";
 
 import { pressButton, pressDialogButton, pressRadio, returnToForeground, typeText } from "../support/actions";
 import { device } from "../support/device";
-import { createDraft, createServices, createSession, getStoredValue } from "../support/fixtures";
 import { advanceTime, launchApp, openRoute } from "../support/launch-app";
 import {
+  getAccessibleNames,
   getButton,
   getHeading,
-  getNames,
   getSessionTitles,
   getTileLabels,
   queryButton,
 } from "../support/queries";
+import { buildDraft, buildSession } from "../support/sessions";
+import { createServices, getStoredValue } from "../support/stored-data";
 
 const SESSIONS = [
-  createSession({ title: "Last year", localDate: "2026-12-31" }),
-  createSession({ title: "Today", localDate: "2027-03-10", description: "Café with Inés" }),
-  createSession({ title: "Sunday", localDate: "2027-03-07", names: ["Marta", "Luca"] }),
-  createSession({ title: "Yesterday", localDate: "2027-03-09" }),
+  buildSession({ title: "Last year", localDate: "2026-12-31" }),
+  buildSession({ title: "Today", localDate: "2027-03-10", description: "Café with Inés" }),
+  buildSession({ title: "Sunday", localDate: "2027-03-07", names: ["Marta", "Luca"] }),
+  buildSession({ title: "Yesterday", localDate: "2027-03-09" }),
 ];
 
 /** Returns the chart's text equivalent, one entry per week. */
 function getWeekTotals() {
-  return getNames("img", /^Week of/)[0]!.split(". ");
+  return getAccessibleNames("img", /^Week of/)[0]!.split(". ");
 }
 
 async function openProgress(data: Parameters<typeof openRoute>[1] = { sessions: SESSIONS }) {
@@ -34,7 +35,7 @@ async function openProgress(data: Parameters<typeof openRoute>[1] = { sessions: 
 
 describe("Home", () => {
   test("it shows the completed count, without the draft, and the last three sessions", async () => {
-    await openRoute("/", { sessions: SESSIONS, draft: createDraft("board") });
+    await openRoute("/", { sessions: SESSIONS, draft: buildDraft("board") });
     expect(screen.getByText("4")).toBeOnTheScreen();
     expect(getSessionTitles()).toEqual(["Today", "Yesterday", "Sunday"]);
   });
@@ -52,7 +53,7 @@ describe("Home", () => {
   });
 
   test("Discard asks first, then removes the draft", async () => {
-    const services = await openRoute("/", { draft: createDraft(3) });
+    const services = await openRoute("/", { draft: buildDraft(3) });
     await pressButton("Discard");
     expect(getStoredValue(services, "draft")).toBeDefined();
     await pressDialogButton("Discard session");
@@ -64,7 +65,7 @@ describe("Home", () => {
     ["Continue", "What’s happening?"],
     ["Discard and start new", "Who is this moment for?"],
   ])("with a draft, Start session asks first, and %s opens “%s”", async (answer, expectedHeading) => {
-    await openRoute("/", { draft: createDraft(1) });
+    await openRoute("/", { draft: buildDraft(1) });
     await pressButton("Start session");
     await pressDialogButton(answer);
     expect(getHeading(expectedHeading)).toBeOnTheScreen();
@@ -75,8 +76,8 @@ describe("History", () => {
   beforeEach(() => {});
 
   test("sessions are newest first under their month, with date and mode", async () => {
-    await openRoute("/history", { sessions: SESSIONS, draft: createDraft("board") });
-    expect(getNames(/heading|button/, /20\d\d$| · /)).toEqual([
+    await openRoute("/history", { sessions: SESSIONS, draft: buildDraft("board") });
+    expect(getAccessibleNames(/heading|button/, /20\d\d$| · /)).toEqual([
       "March 2027",
       "Today, Today · Individual",
       "Yesterday, Yesterday · Individual",
@@ -87,7 +88,7 @@ describe("History", () => {
   });
 
   test("a session shows the date on which it was saved, whatever the time zone now", async () => {
-    const session = { ...createSession({ localDate: "2027-03-05" }), completedLocalDate: "2027-03-06" };
+    const session = { ...buildSession({ localDate: "2027-03-05" }), completedLocalDate: "2027-03-06" };
     await openRoute("/history", { sessions: [session] });
     expect(getButton("Too much at once")).toHaveAccessibleName(/6 Mar/);
   });
@@ -99,7 +100,7 @@ describe("History", () => {
   });
 
   test("a mode without sessions says so", async () => {
-    await openRoute("/history", { sessions: [createSession()] });
+    await openRoute("/history", { sessions: [buildSession()] });
     await pressRadio("Collective");
     expect(getHeading("No sessions of this kind yet.")).toBeOnTheScreen();
   });
@@ -123,20 +124,20 @@ describe("History", () => {
 
   test("while earlier sessions load, the latest ones show with an indicator", async () => {
     const services = createServices({ sessions: SESSIONS });
-    const releaseReads = services.storage.holdReads((key) => key.includes("2026-12-31"));
+    const releaseReads = services.storage.blockReads((key) => key.includes("2026-12-31"));
     await launchApp(services, { url: "/history" });
-    expect(getNames("progressbar")).toEqual(["Loading earlier sessions…"]);
+    expect(getAccessibleNames("progressbar")).toEqual(["Loading earlier sessions…"]);
     expect(getSessionTitles()).toHaveLength(3);
     releaseReads();
     await advanceTime();
-    expect(getNames("progressbar")).toEqual([]);
+    expect(getAccessibleNames("progressbar")).toEqual([]);
     expect(getSessionTitles()).toHaveLength(4);
   });
 });
 
 describe("Progress", () => {
   test("a draft alone leaves it empty", async () => {
-    await openProgress({ draft: createDraft("board") });
+    await openProgress({ draft: buildDraft("board") });
     expect(getHeading("No sessions yet.")).toBeOnTheScreen();
   });
 
@@ -165,22 +166,25 @@ describe("Progress", () => {
 
   test("it shows totals per month across years", async () => {
     await openProgress();
-    expect(getNames("img", /20\d\d: /)).toEqual(["March 2027: 3 sessions", "December 2026: 1 session"]);
+    expect(getAccessibleNames("img", /20\d\d: /)).toEqual([
+      "March 2027: 3 sessions",
+      "December 2026: 1 session",
+    ]);
   });
 
   test("the mode filter applies to it", async () => {
     await openProgress();
     await pressRadio("Collective");
-    expect(getNames("img", /20\d\d: /)).toEqual(["March 2027: 1 session"]);
+    expect(getAccessibleNames("img", /20\d\d: /)).toEqual(["March 2027: 1 session"]);
   });
 
   test("it ranks emotions and needs, without the skip card", async () => {
     const sessions = [
-      createSession({ choices: { 4: [["emotion-fear", "emotion-joy"]] } }),
-      createSession({ choices: { 4: [["emotion-joy"]], 5: [[getSkipCardId("need")]] } }),
+      buildSession({ selections: { 4: [["emotion-fear", "emotion-joy"]] } }),
+      buildSession({ selections: { 4: [["emotion-joy"]], 5: [[getSkipCardId("need")]] } }),
     ];
     await openProgress({ sessions });
-    expect(getNames(/heading|img/, /^Most chosen|: (once|\d+ times)$/)).toEqual([
+    expect(getAccessibleNames(/heading|img/, /^Most chosen|: (once|\d+ times)$/)).toEqual([
       "Most chosen emotions",
       "Joy: 2 times",
       "Fear: once",
@@ -194,7 +198,7 @@ describe("Cards", () => {
   test("the filter offers the six decks and Pinned", async () => {
     await openRoute("/cards");
     const decks = ["Feelings", "Sensations", "Emotions", "Needs", "Resources", "Phrases"];
-    expect(getNames("radio")).toEqual([...decks, "Pinned"]);
+    expect(getAccessibleNames("radio")).toEqual([...decks, "Pinned"]);
   });
 
   test("choosing a deck shows its cards", async () => {
@@ -213,7 +217,7 @@ describe("Cards", () => {
   test("a card opens its detail, with the description and a question", async () => {
     await openRoute("/cards");
     await pressButton("Drained");
-    expect(getNames("heading")).toEqual(["Drained", "Ask yourself"]);
+    expect(getAccessibleNames("heading")).toEqual(["Drained", "Ask yourself"]);
     expect(screen.getByText("I have given all the energy I had.")).toBeOnTheScreen();
   });
 

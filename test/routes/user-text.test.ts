@@ -3,9 +3,16 @@ import { screen } from "expo-router/testing-library";
 import { MAX_TEXT_LENGTHS } from "@/domain/session";
 
 import { pressButton, pressControl, pressRadio, typeText } from "../support/actions";
-import { createDraft, createSession, getSharedExport, getStoredValue } from "../support/fixtures";
-import { openDraft, openRoute, openSession, TABLET, PHONE } from "../support/launch-app";
-import { getAlert, getButton, getNames, withinImage, withinPhase } from "../support/queries";
+import { openDraft, openRoute, openSession, PHONE, TABLET } from "../support/launch-app";
+import {
+  getAccessibleNames,
+  getAlert,
+  getButton,
+  getImageQueries,
+  getPhaseQueries,
+} from "../support/queries";
+import { buildDraft, buildSession } from "../support/sessions";
+import { getSharedExport, getStoredValue } from "../support/stored-data";
 
 /** An emoji sequence, right-to-left script, an i18n placeholder, markup and a `String.replace` pattern. */
 const SPECIAL_TEXT = "👩‍👩‍👧 שלום %{count} <b>$&";
@@ -38,7 +45,7 @@ describe.each([
     title,
     description,
     names: [name, "Luca"],
-    choices: { 4: [[{ cardId: "emotion-fear", note }]], 7: [[{ customText }]] },
+    selections: { 4: [[{ cardId: "emotion-fear", note }]], 7: [[{ customText }]] },
   };
 
   test.each([
@@ -48,7 +55,10 @@ describe.each([
     ["note", 2, "/session/notes", "Note for Drained", "selections.0.note"],
     ["customText", 7, "/session/custom-phrase", "Your phrase", "selections.10.customText"],
   ] as const)("the %s field stores it as typed", async (field, position, url, label, propertyPath) => {
-    const draft = createDraft(position, { names: ["Marta", "Luca"], choices: { 2: [["feeling-drained"]] } });
+    const draft = buildDraft(position, {
+      names: ["Marta", "Luca"],
+      selections: { 2: [["feeling-drained"]] },
+    });
     const services = await openRoute(url, { draft });
     await typeText(label, texts[field]);
     expect(getStoredValue(services, "draft")).toHaveProperty(propertyPath, texts[field]);
@@ -57,7 +67,7 @@ describe.each([
   test("the turn bar and the selection bar show it as typed", async () => {
     await openDraft(7, sessionOptions);
     expect(screen.getByText(`${name}’s turn`, VERBATIM)).toBeOnTheScreen();
-    expect(getNames("button")).toContain(`Remove ${customText}`);
+    expect(getAccessibleNames("button")).toContain(`Remove ${customText}`);
   });
 
   test.each([
@@ -77,7 +87,7 @@ describe.each([
   });
 
   test("History finds it and shows it as typed", async () => {
-    await openRoute("/history", { sessions: [createSession(sessionOptions)] });
+    await openRoute("/history", { sessions: [buildSession(sessionOptions)] });
     await typeText("Search your sessions", title);
     expect(screen.getByText(title, VERBATIM)).toBeOnTheScreen();
   });
@@ -87,11 +97,11 @@ describe.each([
     await pressRadio(name);
     await pressControl("switch", "Include notes and description");
     for (const text of Object.values(texts))
-      expect(withinImage().queryAllByText(text, VERBATIM)).not.toEqual([]);
+      expect(getImageQueries().queryAllByText(text, VERBATIM)).not.toEqual([]);
   });
 
   test("the export holds it as typed", async () => {
-    const services = await openRoute("/settings", { sessions: [createSession(sessionOptions)] });
+    const services = await openRoute("/settings", { sessions: [buildSession(sessionOptions)] });
     await pressButton("Export data");
     expect(getSharedExport(services)).toMatchObject({
       sessions: [{ title, description }],
@@ -129,9 +139,9 @@ describe("only spaces", () => {
   test("a description and a note are left off the board", async () => {
     await openSession("board", {
       description: "   ",
-      choices: { 4: [[{ cardId: "emotion-fear", note: "   " }]] },
+      selections: { 4: [[{ cardId: "emotion-fear", note: "   " }]] },
     });
-    expect(withinPhase(4).getByText("Fear")).toBeOnTheScreen();
+    expect(getPhaseQueries(4).getByText("Fear")).toBeOnTheScreen();
     expect(screen.queryAllByText("   ", VERBATIM)).toEqual([]);
   });
 });

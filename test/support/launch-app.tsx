@@ -7,15 +7,14 @@ import { StoresProvider } from "@/store/stores-provider";
 import type { FakeServices } from "../fakes/create-fake-services";
 
 import {
-  createDraft,
-  createServices,
-  createSession,
+  buildDraft,
+  buildSession,
   type DraftOptions,
   type DraftPosition,
   type SessionOptions,
-  type StoredData,
   TODAY,
-} from "./fixtures";
+} from "./sessions";
+import { createServices, type StoredData } from "./stored-data";
 
 /** Longer than the double-tap interval, the board's reveal and the delay before history loads. */
 const SETTLE_DURATION_MS = 8 * PHASE_DELAY_MS;
@@ -48,12 +47,12 @@ export function openRoute(url: string, data?: StoredData, window = PHONE) {
 }
 
 export function openDraft(position: DraftPosition, options?: DraftOptions, window = PHONE) {
-  return openRoute("/session", { draft: createDraft(position, options) }, window);
+  return openRoute("/session", { draft: buildDraft(position, options) }, window);
 }
 
 /** Opens the saved board, or the image preview, of a new completed session. */
 export function openSession(route: "board" | "share", options?: SessionOptions, window = PHONE) {
-  const session = createSession(options);
+  const session = buildSession(options);
   return openRoute(`/${route}/${session.id}`, { sessions: [session] }, window);
 }
 

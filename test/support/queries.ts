@@ -34,7 +34,7 @@ export function getAlert(name: Name) {
 }
 
 /** Returns the accessible names of the matching elements, in reading order. */
-export function getNames(role: Name, name?: Name): string[] {
+export function getAccessibleNames(role: Name, name?: Name): string[] {
   return screen
     .queryAllByRole(role, { name })
     .map(({ props }) => props["aria-label"] ?? props.accessibilityLabel ?? props.children);
@@ -45,28 +45,30 @@ export function getNames(role: Name, name?: Name): string[] {
  * They are sorted, because the list recycles cells and their tree order is arbitrary.
  */
 export function getTileLabels(role = "checkbox") {
-  return getNames(role, /\. .+\.$/)
+  return getAccessibleNames(role, /\. .+\.$/)
     .map((name) => name.split(". ")[0])
     .sort();
 }
 
 export function getSelectionBarLabels() {
-  return getNames("button", /^Remove /).map((name) => name.replace("Remove ", ""));
+  return getAccessibleNames("button", /^Remove /).map((name) => name.replace("Remove ", ""));
 }
 
 export function getSessionTitles() {
-  return getNames("button", / · (Individual|Collective)$/).map((name) => name.replace(/, [^,]+$/, ""));
+  return getAccessibleNames("button", / · (Individual|Collective)$/).map((name) =>
+    name.replace(/, [^,]+$/, ""),
+  );
 }
 
 export function getTexts(textElements: ReturnType<typeof screen.getAllByText>): string[] {
   return textElements.map(({ props }) => props.children);
 }
 
-export function withinPhase(step: number) {
+export function getPhaseQueries(step: number) {
   return within(screen.getByTestId(`phase-${step}`));
 }
 
-export function withinImage() {
+export function getImageQueries() {
   return within(screen.getByRole("img", { name: "Preview of the image" }));
 }
 

@@ -12,13 +12,8 @@ import { findSharedCards } from "@/domain/shared-cards";
 import type { CardStep } from "@/domain/steps";
 import { canGoForward, moveToNextPosition } from "@/domain/turns";
 
-import {
-  buildDraft,
-  buildNewDraft,
-  createIdentity,
-  getParticipantId,
-  toggleCards,
-} from "../support/sessions";
+import { buildDraft } from "../../support/sessions";
+import { createIdentity, getParticipantId, startDraft, toggleCards } from "../support/draft-actions";
 
 const FIVE_CARD_IDS = ["feeling-a", "feeling-b", "feeling-c", "feeling-d", "feeling-e"];
 const SKIP_CARD_ID = "feeling-cannot-say";
@@ -49,7 +44,9 @@ describe("steps 2 to 6", () => {
   });
 
   test("each participant selects independently", () => {
-    const secondTurn = moveToNextPosition(toggleCards(buildDraft(2, ["Ana", "Luca"]), ...FIVE_CARD_IDS));
+    const secondTurn = moveToNextPosition(
+      toggleCards(buildDraft(2, { names: ["Ana", "Luca"] }), ...FIVE_CARD_IDS),
+    );
     const draft = toggleCards(secondTurn, "feeling-a");
     expect(getCardIds(draft)).toEqual(["feeling-a"]);
     expect(draft.selections).toHaveLength(6);
@@ -119,12 +116,12 @@ describe("the closing phrase", () => {
 });
 
 describe("shared cards", () => {
-  /** Each choice lists the indexes of the participants, of three, who selected the card. */
-  function buildChoices(
-    ...choices: [step: CardStep, cardId: string | undefined, indexes: number[]][]
+  /** Each input lists the indexes of the participants, of three, who selected the card. */
+  function buildSessionWithSelections(
+    ...inputs: [step: CardStep, cardId: string | undefined, indexes: number[]][]
   ): Session {
-    const draft = buildNewDraft(["Ana", "Luca", "Sam"]);
-    const selections = choices.flatMap(([step, cardId, indexes]) =>
+    const draft = startDraft(["Ana", "Luca", "Sam"]);
+    const selections = inputs.flatMap(([step, cardId, indexes]) =>
       indexes.map((index) => ({
         ...createIdentity(),
         step,
@@ -136,7 +133,7 @@ describe("shared cards", () => {
   }
 
   test("needs come first, then the most shared, then the earlier step", () => {
-    const session = buildChoices(
+    const session = buildSessionWithSelections(
       [4, "emotion-a", [0, 1]],
       [2, "feeling-a", [0, 1]],
       [6, "resource-a", [0, 1, 2]],
@@ -147,15 +144,15 @@ describe("shared cards", () => {
   });
 
   test("a card lists who chose it, in turn order", () => {
-    expect(findSharedCards(buildChoices([5, "need-a", [2, 0]]))).toMatchObject([
+    expect(findSharedCards(buildSessionWithSelections([5, "need-a", [2, 0]]))).toMatchObject([
       { participants: [{ name: "Ana" }, { name: "Sam" }] },
     ]);
   });
 
   test.each([
-    ["one participant's card", buildChoices([2, "feeling-a", [0]])],
-    ["the skip card", buildChoices([2, SKIP_CARD_ID, [0, 1]])],
-    ["a custom phrase", buildChoices([7, undefined, [0, 1]])],
+    ["one participant's card", buildSessionWithSelections([2, "feeling-a", [0]])],
+    ["the skip card", buildSessionWithSelections([2, SKIP_CARD_ID, [0, 1]])],
+    ["a custom phrase", buildSessionWithSelections([7, undefined, [0, 1]])],
   ])("%s is not shared", (_, session) => {
     expect(findSharedCards(session)).toEqual([]);
   });
@@ -163,7 +160,7 @@ describe("shared cards", () => {
 
 describe("the session in a shared image", () => {
   test("filterByParticipant keeps nothing of the others", () => {
-    const draft = buildDraft("board", ["Ana", "Luca"]);
+    const draft = buildDraft("board", { names: ["Ana", "Luca"] });
     const session = filterByParticipant(draft, getParticipantId(draft, 0));
     expect(JSON.stringify(session)).not.toContain(`"${getParticipantId(draft, 1)}"`);
     expect(session.selections).toHaveLength(6);

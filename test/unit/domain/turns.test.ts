@@ -12,18 +12,12 @@ import {
   canGoForward,
   clampPosition,
   getCurrentParticipantIndex,
-  moveToPreviousPosition,
   moveToNextPosition,
+  moveToPreviousPosition,
 } from "@/domain/turns";
 
-import {
-  buildDraft,
-  buildNewDraft,
-  completeScreen,
-  createTestId,
-  getParticipantId,
-  toggleCards,
-} from "../support/sessions";
+import { buildDraft, createTestId } from "../../support/sessions";
+import { completeScreen, getParticipantId, startDraft, toggleCards } from "../support/draft-actions";
 
 const COUPLE = ["Ana", "Luca"];
 const TRIO = ["Ana", "Luca", "Sam"];
@@ -32,7 +26,7 @@ function getTurn(draft: Draft) {
   return { step: draft.currentStep, participantIndex: getCurrentParticipantIndex(draft) };
 }
 
-function getNames(draft: Draft) {
+function getParticipantNames(draft: Draft) {
   return draft.participants.map(({ name }) => name);
 }
 
@@ -42,43 +36,43 @@ function returnToParticipants(draft: Draft): Draft {
 
 describe("a new draft", () => {
   test("an individual one opens the situation with the participant Me", () => {
-    expect(buildNewDraft()).toMatchObject({ screen: "step", currentStep: 1, participants: [{ name: "Me" }] });
+    expect(startDraft()).toMatchObject({ screen: "step", currentStep: 1, participants: [{ name: "Me" }] });
   });
 
   test("a collective one opens the participant list with two blank rows", () => {
-    expect(buildNewDraft([])).toMatchObject({
+    expect(startDraft([])).toMatchObject({
       screen: "participants",
       participants: [{ name: "" }, { name: "" }],
     });
   });
 
   test.each([
-    ["nothing", buildNewDraft(), true],
-    ["only spaces", { ...buildNewDraft([" "]), title: " " }, true],
-    ["a name", buildNewDraft(["Ana"]), false],
-    ["a description", { ...buildNewDraft(), description: "Late" }, false],
+    ["nothing", startDraft(), true],
+    ["only spaces", { ...startDraft([" "]), title: " " }, true],
+    ["a name", startDraft(["Ana"]), false],
+    ["a description", { ...startDraft(), description: "Late" }, false],
   ])("isDraftEmpty with %s", (_, draft, expectedResult) => {
     expect(isDraftEmpty(draft)).toBe(expectedResult);
   });
 
   test("a copy shares no id with its original", () => {
-    const draft = buildDraft(4, COUPLE);
+    const draft = buildDraft(4, { names: COUPLE });
     const copiedText = JSON.stringify(copyDraft(draft, createTestId));
     const ids = [draft, ...draft.participants, ...draft.selections].map(({ id }) => id);
     expect(ids.filter((id) => copiedText.includes(`"${id}"`))).toEqual([]);
   });
 
   test("a copy stays at the same turn", () => {
-    const copy = copyDraft(completeScreen(buildDraft(4, COUPLE)), createTestId);
+    const copy = copyDraft(completeScreen(buildDraft(4, { names: COUPLE })), createTestId);
     expect(getTurn(clampPosition(copy))).toEqual({ step: 4, participantIndex: 1 });
   });
 });
 
 describe("going forward", () => {
   test.each([
-    ["one name", buildNewDraft(["Ana"])],
-    ["a name of spaces", buildNewDraft(["Ana", "  "])],
-    ["a title of spaces", { ...buildNewDraft(), title: "  " }],
+    ["one name", startDraft(["Ana"])],
+    ["a name of spaces", startDraft(["Ana", "  "])],
+    ["a title of spaces", { ...startDraft(), title: "  " }],
     ["a turn without a card", buildDraft(2)],
     ["no closing phrase", buildDraft(7)],
     ["the board", buildDraft("board")],
@@ -88,11 +82,14 @@ describe("going forward", () => {
   });
 
   test("leads to the next participant", () => {
-    expect(getTurn(completeScreen(buildDraft(2, COUPLE)))).toEqual({ step: 2, participantIndex: 1 });
+    expect(getTurn(completeScreen(buildDraft(2, { names: COUPLE })))).toEqual({
+      step: 2,
+      participantIndex: 1,
+    });
   });
 
   test("leads from the last participant to the first one of the next step", () => {
-    const lastTurn = completeScreen(buildDraft(2, COUPLE));
+    const lastTurn = completeScreen(buildDraft(2, { names: COUPLE }));
     expect(getTurn(completeScreen(lastTurn))).toEqual({ step: 3, participantIndex: 0 });
   });
 
@@ -107,16 +104,16 @@ describe("going forward", () => {
   });
 
   test("drops the unused rows of the participant list", () => {
-    expect(getNames(moveToNextPosition(buildNewDraft(["Ana", "", "Luca"])))).toEqual(COUPLE);
+    expect(getParticipantNames(moveToNextPosition(startDraft(["Ana", "", "Luca"])))).toEqual(COUPLE);
   });
 
   test("is refused while a participant with selections has no name", () => {
-    const draft = returnToParticipants(buildDraft(3, TRIO));
+    const draft = returnToParticipants(buildDraft(3, { names: TRIO }));
     expect(canGoForward(renameParticipant(draft, getParticipantId(draft, 2), ""))).toBe(false);
   });
 
   test("resumes at the first turn of a participant who joined late", () => {
-    const draft = addParticipant(returnToParticipants(buildDraft(5, COUPLE)), "late");
+    const draft = addParticipant(returnToParticipants(buildDraft(5, { names: COUPLE })), "late");
     expect(getTurn(moveToNextPosition(renameParticipant(draft, "late", "Sam")))).toEqual({
       step: 2,
       participantIndex: 2,
@@ -126,18 +123,21 @@ describe("going forward", () => {
 
 describe("going back", () => {
   test("leads to the previous participant", () => {
-    expect(getTurn(moveToPreviousPosition(completeScreen(buildDraft(3, TRIO))))).toEqual({
+    expect(getTurn(moveToPreviousPosition(completeScreen(buildDraft(3, { names: TRIO }))))).toEqual({
       step: 3,
       participantIndex: 0,
     });
   });
 
   test("leads from the first participant to the last one of the previous step", () => {
-    expect(getTurn(moveToPreviousPosition(buildDraft(3, TRIO)))).toEqual({ step: 2, participantIndex: 2 });
+    expect(getTurn(moveToPreviousPosition(buildDraft(3, { names: TRIO })))).toEqual({
+      step: 2,
+      participantIndex: 2,
+    });
   });
 
   test("leads from a collective situation to the participant list", () => {
-    expect(moveToPreviousPosition(buildDraft(1, COUPLE)).screen).toBe("participants");
+    expect(moveToPreviousPosition(buildDraft(1, { names: COUPLE })).screen).toBe("participants");
   });
 
   test("keeps the selections", () => {
@@ -146,7 +146,7 @@ describe("going back", () => {
   });
 
   test("is refused on the first screen", () => {
-    expect(canGoBack(buildNewDraft())).toBe(false);
+    expect(canGoBack(startDraft())).toBe(false);
   });
 });
 
@@ -158,54 +158,54 @@ describe("clampPosition", () => {
   });
 
   test("keeps a position before the first incomplete turn", () => {
-    const draft = moveToPreviousPosition(buildDraft(5, COUPLE));
+    const draft = moveToPreviousPosition(buildDraft(5, { names: COUPLE }));
     expect(clampPosition(draft)).toEqual(draft);
   });
 
   test("replaces an unknown current participant", () => {
-    const draft = { ...buildDraft(4, COUPLE), currentParticipantId: "unknown" };
+    const draft = { ...buildDraft(4, { names: COUPLE }), currentParticipantId: "unknown" };
     expect(getTurn(clampPosition(draft))).toEqual({ step: 4, participantIndex: 0 });
   });
 });
 
 describe("participants", () => {
   test("a ninth is refused", () => {
-    expect(addParticipant(buildNewDraft([..."ABCDEFGH"]), "ninth").participants).toHaveLength(8);
+    expect(addParticipant(startDraft([..."ABCDEFGH"]), "ninth").participants).toHaveLength(8);
   });
 
   test("two must remain", () => {
-    const draft = buildNewDraft(COUPLE);
+    const draft = startDraft(COUPLE);
     expect(removeParticipant(draft, getParticipantId(draft, 0))).toBe(draft);
   });
 
   test("removing one removes only that participant's selections", () => {
-    const draft = returnToParticipants(buildDraft(3, TRIO));
+    const draft = returnToParticipants(buildDraft(3, { names: TRIO }));
     const { selections } = removeParticipant(draft, getParticipantId(draft, 0));
     expect(selections).toEqual(draft.selections.slice(1));
   });
 
   test("removing the first leaves no reference to it", () => {
-    const draft = buildNewDraft(TRIO);
+    const draft = startDraft(TRIO);
     const changedDraft = removeParticipant(draft, getParticipantId(draft, 0));
     expect(changedDraft.currentParticipantId).toBe(getParticipantId(draft, 1));
   });
 
   test("a new one takes the first free colour", () => {
-    const draft = buildNewDraft(TRIO);
+    const draft = startDraft(TRIO);
     const { participants } = addParticipant(removeParticipant(draft, getParticipantId(draft, 1)), "new");
     expect(participants.map(({ colorIndex }) => colorIndex)).toEqual([0, 2, 1]);
   });
 
   test("moving one changes the turn order", () => {
-    expect(getNames(moveParticipant(buildNewDraft(TRIO), 2, 1))).toEqual(["Ana", "Sam", "Luca"]);
+    expect(getParticipantNames(moveParticipant(startDraft(TRIO), 2, 1))).toEqual(["Ana", "Sam", "Luca"]);
   });
 
   test.each([-1, 3])("moving one to index %d is refused", (toIndex) => {
-    expect(getNames(moveParticipant(buildNewDraft(TRIO), 1, toIndex))).toEqual(TRIO);
+    expect(getParticipantNames(moveParticipant(startDraft(TRIO), 1, toIndex))).toEqual(TRIO);
   });
 
   test("equal names keep their numbers after a move", () => {
-    const { participants } = moveParticipant(buildNewDraft(["Ana", "Luca", "ana"]), 2, 0);
+    const { participants } = moveParticipant(startDraft(["Ana", "Luca", "ana"]), 2, 0);
     const names = participants.map((participant) => getDistinctName(participant, participants));
     expect(names).toEqual(["ana (2)", "Ana (1)", "Luca"]);
   });

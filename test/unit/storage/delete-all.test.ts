@@ -1,23 +1,23 @@
 import { encodeDocument } from "@/storage/documents";
+import { isSessionKey } from "@/storage/keys";
 import { shareExport } from "@/store/export-actions";
 import { deleteAllData, retryAllReads } from "@/store/storage-actions";
 
 import { createFakeServices, type FakeServices } from "../../fakes/create-fake-services";
-import { buildDailySessions, buildDraft } from "../support/sessions";
+import { buildDailySessions, buildDraft } from "../../support/sessions";
 import {
+  createDraftEntry,
+  createSessionEntry,
   exportText,
   flushPromises,
   getUserData,
-  isSessionKey,
   launchStores,
   restoreText,
   type TestStores,
-  toDraftEntry,
-  toSessionEntry,
   waitForWrites,
 } from "../support/stores";
 
-const SESSION_ENTRIES = buildDailySessions(60).map(toSessionEntry);
+const SESSION_ENTRIES = buildDailySessions(60).map(createSessionEntry);
 
 /** Has every kind of data, with an unreadable session and a recovery copy. Older history is not loaded. */
 async function launchWithData(): Promise<TestStores> {
@@ -26,7 +26,7 @@ async function launchWithData(): Promise<TestStores> {
       ...SESSION_ENTRIES,
       [SESSION_ENTRIES[1]![0], "private"],
       ["pins", "private"],
-      toDraftEntry(buildDraft(3)),
+      createDraftEntry(buildDraft(3)),
     ]),
   );
   stores.preferences.update({ language: "it", disclaimerAcknowledged: true });
@@ -63,7 +63,7 @@ describe("only the language is left", () => {
   });
 
   test("when writes are queued before and after the deletion starts", async () => {
-    const releaseWrites = stores.services.storage.holdWrites();
+    const releaseWrites = stores.services.storage.blockWrites();
     stores.draft.update((draft) => ({ ...draft, title: "Before" }));
     const deletion = deleteAllData(stores);
     await flushPromises();
@@ -86,7 +86,7 @@ describe("only the language is left", () => {
   test("when a batch of history arrives after the deletion", async () => {
     const { storage } = stores.services;
     const storedTexts = new Map(storage.entries);
-    const releaseReads = storage.holdReads(isSessionKey);
+    const releaseReads = storage.blockReads(isSessionKey);
     jest.spyOn(storage, "getMany").mockImplementationOnce(async (keys) => {
       await storage.get(keys[0]!);
       return keys.map((key) => storedTexts.get(key)!);
@@ -100,10 +100,10 @@ describe("only the language is left", () => {
 
   test("when a restore is still writing", async () => {
     const text = await exportText(
-      await launchStores(createFakeServices(buildDailySessions(110).map(toSessionEntry))),
+      await launchStores(createFakeServices(buildDailySessions(110).map(createSessionEntry))),
     );
     let deletion: Promise<void> | undefined;
-    stores.services.storage.holdWrites(() => {
+    stores.services.storage.blockWrites(() => {
       deletion ??= deleteAllData(stores);
       return false;
     });
@@ -113,7 +113,7 @@ describe("only the language is left", () => {
   });
 
   test("when the reminders are rescheduled during the deletion", async () => {
-    const releaseWrites = stores.services.storage.holdWrites();
+    const releaseWrites = stores.services.storage.blockWrites();
     const deletion = deleteAllData(stores);
     await flushPromises();
     await stores.reminders.reschedule();

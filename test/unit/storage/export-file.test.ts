@@ -1,14 +1,14 @@
 import { ExportFileError } from "@/storage/export-file-error";
 import { MAX_EXPORT_FILE_BYTES, parseExportFile } from "@/storage/parse-export";
 
-import { buildDraft, buildSession } from "../support/sessions";
+import { buildDraft, buildSession } from "../../support/sessions";
 import {
+  createDraftEntry,
+  createSessionEntry,
   launchWithHistory,
   parseText,
   readFixture,
   restoreText,
-  toDraftEntry,
-  toSessionEntry,
 } from "../support/stores";
 
 const FILE_TEXT = readFixture("export-two-sessions.json");
@@ -170,7 +170,10 @@ describe.each([
   ["two drafts", FILE_TEXT.replaceAll('"completed"', '"draft"'), "multipleDrafts", "sessions[1]"],
 ])("%s", (_, text, code, location) => {
   test(`is rejected as ${code} and changes nothing`, async () => {
-    const stores = await launchWithHistory([toSessionEntry(buildSession()), toDraftEntry(buildDraft(3))]);
+    const stores = await launchWithHistory([
+      createSessionEntry(buildSession()),
+      createDraftEntry(buildDraft(3)),
+    ]);
     await expect(restoreText(stores, text)).rejects.toThrow(
       new ExportFileError(code as ExportFileError["code"], location),
     );

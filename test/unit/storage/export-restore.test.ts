@@ -2,39 +2,34 @@ import * as fc from "fast-check";
 
 import { completeDraft, type Draft, MAX_TEXT_LENGTHS } from "@/domain/session";
 import { encodeDocument } from "@/storage/documents";
+import { isSessionKey } from "@/storage/keys";
 import { shareExport } from "@/store/export-actions";
 import { applyRestorePlan, isRestorePlanEmpty, planRestore } from "@/store/restore-actions";
 import { deleteAllData } from "@/store/storage-actions";
 
 import { createFakeServices } from "../../fakes/create-fake-services";
+import { buildDailySessions, buildDraft, buildSession } from "../../support/sessions";
 import { resetClock, setTime } from "../support/clock";
+import { completeAllScreens, TIMESTAMP } from "../support/draft-actions";
 import { applyDraftEdit, draftEditArbitrary } from "../support/draft-edits";
 import {
-  buildDailySessions,
-  buildDraft,
-  buildSession,
-  completeAllScreens,
-  TIMESTAMP,
-} from "../support/sessions";
-import {
+  createDraftEntry,
+  createSessionEntry,
   type Entry,
   exportText,
   flushPromises,
   getUserData,
-  isSessionKey,
   launchStores,
   launchWithHistory,
   parseText,
   restartStores,
   restoreText,
-  toDraftEntry,
-  toSessionEntry,
 } from "../support/stores";
 
 const SESSIONS = buildDailySessions(120);
-const SESSION_ENTRIES = SESSIONS.map(toSessionEntry);
+const SESSION_ENTRIES = SESSIONS.map(createSessionEntry);
 
-function toPinsEntry(pinnedAt: string, ...cardIds: string[]): Entry {
+function createPinsEntry(pinnedAt: string, ...cardIds: string[]): Entry {
   return ["pins", encodeDocument(cardIds.map((cardId) => ({ cardId, pinnedAt })))];
 }
 
@@ -47,7 +42,7 @@ afterEach(resetClock);
 describe("export", () => {
   test("waits for history that is still loading", async () => {
     const stores = await launchStores(createFakeServices(SESSION_ENTRIES));
-    const releaseReads = stores.services.storage.holdReads(isSessionKey);
+    const releaseReads = stores.services.storage.blockReads(isSessionKey);
     void stores.history.loadRemaining();
     const exporting = exportText(stores);
     await flushPromises();
@@ -120,7 +115,7 @@ describe.each([
   ["no space", "x"],
 ])("text with %s, filling every field,", (_, text) => {
   const fillField = (field: keyof typeof MAX_TEXT_LENGTHS) => "".padEnd(MAX_TEXT_LENGTHS[field], text);
-  const board = buildDraft("board", [fillField("name"), fillField("name")]);
+  const board = buildDraft("board", { names: [fillField("name"), fillField("name")] });
   const draft: Draft = {
     ...board,
     title: fillField("title"),
@@ -133,12 +128,12 @@ describe.each([
   };
 
   test("stays as typed through Save, a restart, UTF-8 export and restore", async () => {
-    const stores = await launchWithHistory([toDraftEntry(draft)]);
+    const stores = await launchWithHistory([createDraftEntry(draft)]);
     await stores.draft.save();
     const fileBytes = Buffer.from(await exportText(await restartStores(stores)));
-    const otherPhone = await launchStores();
-    await restoreText(otherPhone, fileBytes.toString());
-    const [session] = getUserData(await restartStores(otherPhone)).sessions;
+    const targetStores = await launchStores();
+    await restoreText(targetStores, fileBytes.toString());
+    const [session] = getUserData(await restartStores(targetStores)).sessions;
     expect(session).toEqual(
       completeDraft(draft, { completedAt: expect.any(String), completedLocalDate: expect.any(String) }),
     );
@@ -155,8 +150,8 @@ describe("restore", () => {
   test("a second run adds nothing", async () => {
     const text = await createExport([
       SESSION_ENTRIES[0]!,
-      toDraftEntry(buildDraft(3)),
-      toPinsEntry(TIMESTAMP, "a"),
+      createDraftEntry(buildDraft(3)),
+      createPinsEntry(TIMESTAMP, "a"),
     ]);
     const stores = await launchStores();
     await restoreText(stores, text);
@@ -166,7 +161,7 @@ describe("restore", () => {
   });
 
   test("keeps the phone's version of a session, even one not loaded yet", async () => {
-    const text = await createExport([toSessionEntry({ ...SESSIONS[50]!, title: "Changed" })]);
+    const text = await createExport([createSessionEntry({ ...SESSIONS[50]!, title: "Changed" })]);
     const stores = await launchStores(createFakeServices(SESSION_ENTRIES));
     await restoreText(stores, text);
     expect(getUserData(await restartStores(stores)).sessions).toEqual(SESSIONS);
@@ -182,8 +177,8 @@ describe("restore", () => {
 
   test("adds only the pins that the phone lacks", async () => {
     const fileTimestamp = "2026-01-01T00:00:00.000Z";
-    const stores = await launchWithHistory([toPinsEntry(TIMESTAMP, "a")]);
-    await restoreText(stores, await createExport([toPinsEntry(fileTimestamp, "a", "b")]));
+    const stores = await launchWithHistory([createPinsEntry(TIMESTAMP, "a")]);
+    await restoreText(stores, await createExport([createPinsEntry(fileTimestamp, "a", "b")]));
     expect(getUserData(stores).pins).toEqual([
       { cardId: "a", pinnedAt: TIMESTAMP },
       { cardId: "b", pinnedAt: fileTimestamp },
@@ -192,19 +187,16 @@ describe("restore", () => {
 
   test("skips the file's draft if the phone has one", async () => {
     const draft = buildDraft(2);
-    const stores = await launchWithHistory([toDraftEntry(draft)]);
-    const plan = await restoreText(stores, await createExport([toDraftEntry(buildDraft(5))]));
+    const stores = await launchWithHistory([createDraftEntry(draft)]);
+    const plan = await restoreText(stores, await createExport([createDraftEntry(buildDraft(5))]));
     expect(plan.isDraftSkipped).toBe(true);
     expect(getUserData(stores).draft).toEqual(draft);
   });
 
   test("keeps the phone's draft if the file has it as a completed session", async () => {
     const draft = { ...buildDraft(3), title: "Still open" };
-    const stores = await launchWithHistory([toDraftEntry(draft)]);
-    await restoreText(
-      stores,
-      await createExport([toSessionEntry(buildSession("2027-01-08", { id: draft.id }))]),
-    );
+    const stores = await launchWithHistory([createDraftEntry(draft)]);
+    await restoreText(stores, await createExport([createSessionEntry({ ...buildSession(), id: draft.id })]));
     expect(getUserData(await restartStores(stores))).toMatchObject({
       sessions: [{ id: draft.id }],
       draft: { title: "Still open" },
@@ -227,17 +219,17 @@ describe("restore", () => {
     ["the draft", "draft"],
     ["the pins", "pins"],
   ])("one interrupted at %s completes after a restart", async (_, failingKey) => {
-    const oldPhone = await launchWithHistory([
+    const sourceStores = await launchWithHistory([
       ...SESSION_ENTRIES,
-      toDraftEntry(buildDraft(3)),
-      toPinsEntry(TIMESTAMP, "a"),
+      createDraftEntry(buildDraft(3)),
+      createPinsEntry(TIMESTAMP, "a"),
     ]);
-    const text = await exportText(oldPhone);
+    const text = await exportText(sourceStores);
     const stores = await launchStores();
     stores.services.storage.failWrites((key) => key === failingKey);
     await expect(restoreText(stores, text)).rejects.toThrow();
     const restartedStores = await restartStores(stores);
     await restoreText(restartedStores, text);
-    expect(getUserData(await restartStores(restartedStores))).toEqual(getUserData(oldPhone));
+    expect(getUserData(await restartStores(restartedStores))).toEqual(getUserData(sourceStores));
   });
 });

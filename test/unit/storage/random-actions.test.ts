@@ -2,16 +2,16 @@ import * as fc from "fast-check";
 
 import { type CompletedSession, type Draft, getSelections, type Session } from "@/domain/session";
 import { CARD_STEPS } from "@/domain/steps";
+import { isSessionKey } from "@/storage/keys";
 import { deleteAllData, retryDocuments } from "@/store/storage-actions";
 
 import type { FakeStorage } from "../../fakes/fake-storage";
 import { resetClock, setTime } from "../support/clock";
+import { completeAllScreens, TIMESTAMP } from "../support/draft-actions";
 import { applyDraftEdit, type DraftEdit, draftEditArbitrary } from "../support/draft-edits";
-import { completeAllScreens, TIMESTAMP } from "../support/sessions";
 import {
   exportText,
   getUserData,
-  isSessionKey,
   launchStores,
   parseText,
   restartStores,
@@ -40,7 +40,7 @@ function recordSavedSession(model: Model, session: CompletedSession): void {
   });
 }
 
-type Action = (stores: TestStores, model: Model, step: Step) => Promise<unknown> | void;
+type Action = (stores: TestStores, model: Model, command: TestCommand) => Promise<unknown> | void;
 
 const ACTIONS = {
   edit({ draft }, _model, { mode, edits }) {
@@ -81,15 +81,15 @@ const ACTIONS = {
   },
 } satisfies Record<string, Action>;
 
-/** Each fault lets `writeCount` writes succeed first. `failRest` with a restart is a force-quit between two writes. */
+/** Each fault lets `writeCount` writes succeed first. `failRemainingWrites` with a restart is a force-quit between two writes. */
 const FAULTS = {
   none() {},
   failOne: (storage, writeCount) => storage.failWrites(() => writeCount-- === 0),
   failOneApplied: (storage, writeCount) => storage.failAppliedWrites(() => writeCount-- === 0),
-  failRest: (storage, writeCount) => storage.failWrites(() => writeCount-- <= 0),
+  failRemainingWrites: (storage, writeCount) => storage.failWrites(() => writeCount-- <= 0),
 } satisfies Record<string, (storage: FakeStorage, writeCount: number) => void>;
 
-interface Step {
+interface TestCommand {
   action: string;
   fault: keyof typeof FAULTS;
   writeCount: number;
@@ -100,9 +100,9 @@ interface Step {
   isPinned: boolean;
 }
 
-const stepArbitrary: fc.Arbitrary<Step> = fc.record({
+const commandArbitrary: fc.Arbitrary<TestCommand> = fc.record({
   action: fc.constantFrom(...Object.keys(ACTIONS), "edit", "edit", "save", "save", "deleteSession"),
-  fault: fc.constantFrom("none", "none", "failOne", "failOneApplied", "failRest"),
+  fault: fc.constantFrom("none", "none", "failOne", "failOneApplied", "failRemainingWrites"),
   writeCount: fc.nat(2),
   isFollowedByRestart: fc.constantFrom(false, false, true),
   mode: fc.constantFrom("individual", "collective"),
@@ -151,26 +151,26 @@ function expectAutosavesKept(stores: TestStores, restartedStores: TestStores): v
   if (!draft.hasUnsavedValue && !isDraftStoredAsSession) expect(restartedData.draft).toEqual(draft.value);
 }
 
-async function runSteps(steps: Step[]): Promise<void> {
+async function runCommands(commands: TestCommand[]): Promise<void> {
   const model: Model = { savedSessions: new Map(), deletedIds: new Set() };
   let stores = await launchStores();
-  for (const [stepIndex, step] of steps.entries()) {
-    jest.setSystemTime(Date.parse(TIMESTAMP) + stepIndex * MILLISECONDS_PER_ACTION);
-    FAULTS[step.fault](stores.services.storage, step.writeCount);
+  for (const [commandIndex, command] of commands.entries()) {
+    jest.setSystemTime(Date.parse(TIMESTAMP) + commandIndex * MILLISECONDS_PER_ACTION);
+    FAULTS[command.fault](stores.services.storage, command.writeCount);
     try {
-      await ACTIONS[step.action](stores, model, step);
+      await ACTIONS[command.action](stores, model, command);
     } catch (error) {
       expect(String(error)).toMatch(/Simulated|could not be written/);
     }
     await waitForWrites(stores);
     stores.services.storage.clearFailures();
 
-    // A restart is checked after every step, and taken after some.
+    // A restart is checked after every command, and taken after some.
     const restartedStores = await restartStores(stores);
     expectModelHolds(restartedStores, model);
     expectStepsInOrder(getUserData(restartedStores));
     expectAutosavesKept(stores, restartedStores);
-    if (step.isFollowedByRestart) stores = restartedStores;
+    if (command.isFollowedByRestart) stores = restartedStores;
   }
 }
 
@@ -178,6 +178,6 @@ afterEach(resetClock);
 
 test("random actions with failed writes and restarts lose nothing and bring nothing back", async () => {
   setTime(TIMESTAMP);
-  const stepsArbitrary = fc.array(stepArbitrary, { minLength: 4, maxLength: 12, size: "max" });
-  await fc.assert(fc.asyncProperty(stepsArbitrary, runSteps), { numRuns: SEQUENCE_COUNT, seed: SEED });
+  const commandsArbitrary = fc.array(commandArbitrary, { minLength: 4, maxLength: 12, size: "max" });
+  await fc.assert(fc.asyncProperty(commandsArbitrary, runCommands), { numRuns: SEQUENCE_COUNT, seed: SEED });
 });

@@ -5,7 +5,8 @@ import { discardUnreadableDocuments, retryAllReads, retryDocuments } from "@/sto
 
 import { createFakeServices } from "../../fakes/create-fake-services";
 import { MAX_READABLE_BYTE_COUNT } from "../../fakes/fake-storage";
-import { buildDailySessions, buildDraft, TIMESTAMP } from "../support/sessions";
+import { buildDailySessions, buildDraft } from "../../support/sessions";
+import { TIMESTAMP } from "../support/draft-actions";
 import {
   launchStores,
   launchWithHistory,
@@ -66,7 +67,7 @@ function countReportedProblems(stores: TestStores): number {
   return unreadableNames.length + stores.history.getState().unreadableCount;
 }
 
-async function editEverything(stores: TestStores): Promise<void> {
+async function editAllDocuments(stores: TestStores): Promise<void> {
   stores.pins.setPinned("emotion-fear", true);
   stores.preferences.update({ language: "es" });
   await stores.reminders.update({ enabled: true });
@@ -96,7 +97,7 @@ describe.each([
       const stores = await launchWithFault(faultyKey, fault);
       const { entries } = stores.services.storage;
       const storedText = entries.get(faultyKey);
-      await editEverything(stores);
+      await editAllDocuments(stores);
       expect([...entries.values()].filter((text) => text === storedText)).toHaveLength(1);
     });
   });

@@ -1,27 +1,27 @@
 import type { Draft } from "@/domain/session";
-import { getSessionKey } from "@/storage/keys";
+import { getSessionKey, isSessionKey } from "@/storage/keys";
 import { retryDocuments } from "@/store/storage-actions";
 
 import { createFakeServices } from "../../fakes/create-fake-services";
+import { buildDailySessions, buildDraft, buildSession } from "../../support/sessions";
 import { resetClock, setTime } from "../support/clock";
-import { buildDailySessions, buildDraft, buildSession, toggleCards } from "../support/sessions";
+import { toggleCards } from "../support/draft-actions";
 import {
+  createDraftEntry,
+  createSessionEntry,
   flushPromises,
   getUserData,
-  isSessionKey,
   launchStores,
   launchWithHistory,
   restartStores,
   type TestStores,
-  toDraftEntry,
-  toSessionEntry,
   waitForWrites,
 } from "../support/stores";
 
 const isDraftKey = (key: string) => key === "draft";
 
 function launchWithDraft(draft: Draft): Promise<TestStores> {
-  return launchWithHistory([toDraftEntry(draft)]);
+  return launchWithHistory([createDraftEntry(draft)]);
 }
 
 function setTitle(stores: TestStores, title: string): void {
@@ -40,7 +40,7 @@ describe("autosave", () => {
 
   test("changes queued behind a slow write become one write of the latest value", async () => {
     const stores = await launchWithDraft(buildDraft(1));
-    const releaseWrites = stores.services.storage.holdWrites();
+    const releaseWrites = stores.services.storage.blockWrites();
     for (const title of ["W", "Wo", "Wor", "Work"]) {
       setTitle(stores, title);
       await flushPromises();
@@ -70,8 +70,8 @@ describe("autosave", () => {
   });
 
   test("history that is still loading does not delay it", async () => {
-    const stores = await launchStores(createFakeServices(buildDailySessions(5).map(toSessionEntry)));
-    stores.services.storage.holdReads(isSessionKey);
+    const stores = await launchStores(createFakeServices(buildDailySessions(5).map(createSessionEntry)));
+    stores.services.storage.blockReads(isSessionKey);
     void stores.history.loadRemaining();
     await flushPromises();
     stores.draft.start("individual");
@@ -127,13 +127,15 @@ describe("Save", () => {
     const stores = await launchWithDraft(draft);
     stores.services.storage.failAppliedWrites(isSessionKey);
     await expect(stores.draft.save()).rejects.toThrow();
-    await stores.draft.setValue({ ...draft, title: "Edited", updatedAt: "2027-01-09T08:00:00.000Z" });
+    setTime(Date.parse(draft.updatedAt) + 60_000);
+    setTitle(stores, "Edited");
+    await waitForWrites(stores);
     expect(getUserData(await restartStores(stores)).draft?.title).toBe("Edited");
   });
 
   test("a slow one does not remove the draft started meanwhile", async () => {
     const stores = await launchWithDraft(draft);
-    const releaseWrites = stores.services.storage.holdWrites(isSessionKey);
+    const releaseWrites = stores.services.storage.blockWrites(isSessionKey);
     const saving = stores.draft.save();
     void stores.draft.discard();
     stores.draft.start("collective");
@@ -176,10 +178,10 @@ describe("a draft left behind by Save", () => {
 
 describe("history", () => {
   const sessions = buildDailySessions(120);
-  const launchUnloaded = () => launchStores(createFakeServices(sessions.map(toSessionEntry)));
+  const launchWithUnreadHistory = () => launchStores(createFakeServices(sessions.map(createSessionEntry)));
 
   test("a launch lists every session and reads only the latest three", async () => {
-    const stores = await launchUnloaded();
+    const stores = await launchWithUnreadHistory();
     expect(stores.history.getState().sessionKeys).toHaveLength(120);
     expect(stores.services.storage.readKeys.filter(isSessionKey)).toEqual(
       sessions.slice(0, 3).map(getSessionKey),
@@ -187,7 +189,7 @@ describe("history", () => {
   });
 
   test("nothing is read while loading is paused, and everything afterwards", async () => {
-    const stores = await launchUnloaded();
+    const stores = await launchWithUnreadHistory();
     const resumeLoading = stores.history.pauseLoading();
     const loading = stores.history.loadRemaining();
     await flushPromises();
@@ -198,8 +200,8 @@ describe("history", () => {
   });
 
   test("a session deleted during loading stays deleted", async () => {
-    const stores = await launchUnloaded();
-    const releaseReads = stores.services.storage.holdReads(isSessionKey);
+    const stores = await launchWithUnreadHistory();
+    const releaseReads = stores.services.storage.blockReads(isSessionKey);
     const loading = stores.history.loadRemaining();
     await flushPromises();
     await stores.history.deleteSession(sessions[10]!.id);
@@ -209,7 +211,7 @@ describe("history", () => {
   });
 
   test("deleting a session keeps its pins", async () => {
-    const stores = await launchUnloaded();
+    const stores = await launchWithUnreadHistory();
     stores.pins.setPinned("need-rest", true, sessions[0]!.id);
     await stores.history.deleteSession(sessions[0]!.id);
     expect(getUserData(await restartStores(stores)).pins).toHaveLength(1);
@@ -217,7 +219,7 @@ describe("history", () => {
 
   test("deleting a session deletes the invalid text that it replaced", async () => {
     const session = buildSession();
-    const [key, text] = toSessionEntry(session);
+    const [key, text] = createSessionEntry(session);
     const stores = await launchWithHistory([[key, text.slice(0, -10)]]);
     await stores.history.addSessions([session]);
     await stores.history.deleteSession(session.id);
@@ -225,7 +227,7 @@ describe("history", () => {
   });
 
   test("a failed deletion rejects and keeps the session", async () => {
-    const stores = await launchUnloaded();
+    const stores = await launchWithUnreadHistory();
     stores.services.storage.failWrites();
     await expect(stores.history.deleteSession(sessions[0]!.id)).rejects.toThrow();
     expect(getUserData(stores).sessions[0]).toEqual(sessions[0]);

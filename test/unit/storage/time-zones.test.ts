@@ -1,13 +1,12 @@
 import { getLocalDate } from "@/domain/local-date";
 import { countSessionsByWeek } from "@/domain/progress";
 import { calculateStreak } from "@/domain/streak";
-import { getCompletionFromKey } from "@/storage/keys";
+import { getCompletionFromKey, isSessionKey } from "@/storage/keys";
 
 import { resetClock, setTime, setTimeZone } from "../support/clock";
-import { completeAllScreens } from "../support/sessions";
+import { completeAllScreens } from "../support/draft-actions";
 import {
   exportText,
-  isSessionKey,
   launchStores,
   parseText,
   readFixture,
@@ -63,8 +62,8 @@ describe("in Madrid", () => {
     "on %s at 00:30 the chart has 12 weeks and each session once",
     async (_, [year, monthIndex, day], lastWeekCount) => {
       const stores = await launchStores();
-      for (let age = 89; age >= 0; age -= 1) {
-        setTime(new Date(year, monthIndex, day - age, 0, 30).getTime());
+      for (let ageInDays = 89; ageInDays >= 0; ageInDays -= 1) {
+        setTime(new Date(year, monthIndex, day - ageInDays, 0, 30).getTime());
         await saveNewSession(stores);
       }
       const totals = countSessionsByWeek(stores.history.getState().sessions, getLocalDate(new Date()), 1);
@@ -106,9 +105,9 @@ describe("a session saved at 00:30 in Madrid, seen in Mexico City on the day bef
   });
 
   test("keeps its date through export and restore", async () => {
-    const otherPhone = await launchStores();
-    await restoreText(otherPhone, await exportText(stores));
-    expect(getLocalDates(otherPhone)).toEqual(["2027-01-09"]);
+    const targetStores = await launchStores();
+    await restoreText(targetStores, await exportText(stores));
+    expect(getLocalDates(targetStores)).toEqual(["2027-01-09"]);
   });
 });
 

@@ -76,7 +76,7 @@ describe("version 1 storage opens with", () => {
 });
 
 test("a version 1 export restores to the same data", async () => {
-  const otherPhone = await launchStores();
-  await restoreText(otherPhone, readFixture("export-v1.json"));
-  expect(getUserData(otherPhone)).toEqual(getUserData(stores));
+  const targetStores = await launchStores();
+  await restoreText(targetStores, readFixture("export-v1.json"));
+  expect(getUserData(targetStores)).toEqual(getUserData(stores));
 });

@@ -4,9 +4,11 @@ import { addParticipant, moveParticipant, removeParticipant, renameParticipant }
 import { getCurrentSelections, setCustomPhrase, setNote } from "@/domain/selections";
 import type { Draft } from "@/domain/session";
 import { type CardStep, DECK_BY_STEP } from "@/domain/steps";
-import { moveToPreviousPosition, moveToNextPosition } from "@/domain/turns";
+import { moveToNextPosition, moveToPreviousPosition } from "@/domain/turns";
 
-import { completeAllScreens, completeScreen, createIdentity, createTestId, toggleCards } from "./sessions";
+import { createTestId } from "../../support/sessions";
+
+import { completeAllScreens, completeScreen, createIdentity, toggleCards } from "./draft-actions";
 
 const CARD_SLUGS = ["a", "b", "c", "d", "e", "f", "default", "cannot-say"];
 

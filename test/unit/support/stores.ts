@@ -12,7 +12,7 @@ import { loadStores } from "@/store/storage-actions";
 
 import { createFakeServices, type FakeServices } from "../../fakes/create-fake-services";
 
-import { completeAllScreens } from "./sessions";
+import { completeAllScreens } from "./draft-actions";
 
 export type TestStores = Stores & { services: FakeServices };
 export type Entry = [key: string, value: string];
@@ -39,7 +39,7 @@ export async function waitForWrites(stores: Stores): Promise<void> {
   await stores.storageContext.writeQueue.run(async () => {});
 }
 
-/** Runs every pending promise callback, up to the first held read or write. */
+/** Runs every pending promise callback, up to the first blocked read or write. */
 export function flushPromises(): Promise<void> {
   return new Promise((resolve) => setImmediate(resolve));
 }
@@ -50,16 +50,12 @@ export async function saveNewSession(stores: Stores): Promise<void> {
   await stores.draft.save();
 }
 
-export function toSessionEntry(session: CompletedSession): Entry {
+export function createSessionEntry(session: CompletedSession): Entry {
   return [getSessionKey(session), encodeDocument(session)];
 }
 
-export function toDraftEntry(draft: Draft): Entry {
+export function createDraftEntry(draft: Draft): Entry {
   return [DOCUMENT_KEYS.draft, encodeDocument(draft)];
-}
-
-export function isSessionKey(key: string): boolean {
-  return key.startsWith("session/");
 }
 
 export function getUserData({ history, draft, pins }: Stores) {
