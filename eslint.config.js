@@ -72,6 +72,7 @@ module.exports = defineConfig(
       "@typescript-eslint/no-floating-promises": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
       "no-restricted-imports": ["error", { patterns: [DEVELOPMENT_IMPORTS] }],
+      "no-nested-ternary": "error",
       "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket"],
       "no-restricted-syntax": [
         "error",

@@ -1,8 +1,10 @@
+import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
 import { type ReactElement, useState } from "react";
 
+import type { Artwork } from "@/components/card/card-artwork";
 import { InfoRow } from "@/components/info-row";
 import { Panel } from "@/components/panel";
-import { ScreenBody } from "@/components/screen/screen-body";
+import { FormBody } from "@/components/screen/form-body";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
 import { ScreenTitle } from "@/components/screen-title";
@@ -12,6 +14,8 @@ import { PhoneNumberPanel } from "@/features/crisis-support/phone-number-panel";
 import { RegionPicker } from "@/features/crisis-support/region-picker";
 import { useTranslator } from "@/i18n/use-translator";
 
+const ARTWORK: Artwork = { hue: "aqua", deck: "sensation", order: 0, glyph: LifebuoyIcon };
+
 export default function HelpScreen(): ReactElement {
   const { t, language } = useTranslator();
   const [regionCode, setRegionCode] = useState(getDeviceRegionCode);
@@ -19,7 +23,7 @@ export default function HelpScreen(): ReactElement {
   return (
     <ScreenFrame hue="aqua">
       {/* The key scrolls back to the numbers, and clears a dialling error, when the region changes. */}
-      <ScreenBody key={regionCode} header={<ScreenHeader />}>
+      <FormBody key={regionCode} artwork={ARTWORK} header={<ScreenHeader />}>
         <ScreenTitle title={t("help.title")} body={t("help.notice")} isSmall />
         {region ? (
           <>
@@ -40,7 +44,7 @@ export default function HelpScreen(): ReactElement {
           </Panel>
         )}
         <RegionPicker regionCode={region?.code} onChange={setRegionCode} />
-      </ScreenBody>
+      </FormBody>
     </ScreenFrame>
   );
 }

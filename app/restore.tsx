@@ -1,17 +1,21 @@
+import { TrayArrowDownIcon } from "phosphor-react-native/src/icons/TrayArrowDown";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/button";
+import type { Artwork } from "@/components/card/card-artwork";
 import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { useNavigateBack } from "@/components/hooks/use-navigate-back";
-import { ScreenBody } from "@/components/screen/screen-body";
-import { ScreenFooter } from "@/components/screen/screen-footer";
+import { FormBody } from "@/components/screen/form-body";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
+import { SplitFooter } from "@/components/screen/split-layout";
 import { ScreenTitle } from "@/components/screen-title";
 import { RestoreStatus } from "@/features/settings/restore-status";
 import { useRestore } from "@/features/settings/use-restore";
 import { useTranslator } from "@/i18n/use-translator";
 import { isRestorePlanEmpty } from "@/store/restore-actions";
+
+const ARTWORK: Artwork = { hue: "mint", deck: "resource", order: 0, glyph: TrayArrowDownIcon };
 
 export default function RestoreScreen(): ReactElement {
   const { t } = useTranslator();
@@ -22,11 +26,14 @@ export default function RestoreScreen(): ReactElement {
   const plan = state.stage === "preview" && !isRestorePlanEmpty(state.plan) ? state.plan : undefined;
   return (
     <ScreenFrame hue="mint">
-      <ScreenBody header={<ScreenHeader />}>
-        <ScreenTitle title={t("restore.title")} body={t("restore.body")} />
+      <FormBody artwork={ARTWORK} header={<ScreenHeader />}>
+        <ScreenTitle
+          title={t("restore.title")}
+          body={state.stage === "idle" ? t("restore.body") : undefined}
+        />
         <RestoreStatus state={state} />
-      </ScreenBody>
-      <ScreenFooter>
+      </FormBody>
+      <SplitFooter>
         {plan && <Button label={t("restore.action")} onPress={() => void applyPlan(plan)} />}
         {state.stage === "done" ? (
           <Button label={t("common.done")} onPress={navigateBack} />
@@ -43,7 +50,7 @@ export default function RestoreScreen(): ReactElement {
             onPress={choosingFile.run}
           />
         )}
-      </ScreenFooter>
+      </SplitFooter>
     </ScreenFrame>
   );
 }

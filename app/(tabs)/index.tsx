@@ -15,21 +15,22 @@ import { Welcome } from "@/features/home/welcome";
 import { useTranslator } from "@/i18n/use-translator";
 import { useHasDraft, useHistory } from "@/store/stores-provider";
 
+const ORB_DIAMETERS = { short: 130, regular: 210, tablet: 320 };
+
 export default function HomeScreen(): ReactElement {
   const { t } = useTranslator();
-  const { isWide, isTablet, isShort } = useLayout();
+  const { isWide, isTablet, sizeClass } = useLayout();
   const hasDraft = useHasDraft();
   const hasSessions = useHistory(({ sessionKeys }) => sessionKeys.length > 0);
   const isEmpty = !hasDraft && !hasSessions;
   const hasTwoColumns = isWide && hasSessions;
-  const orbSize = isShort ? 130 : isTablet ? 320 : isEmpty ? 230 : 200;
   return (
     <ScreenFrame>
       <ScreenBody header={<BrandHeader />} width={hasTwoColumns ? "wide" : "narrow"} isCentered={isTablet}>
         <ReadProblemNotice />
         <View className={hasTwoColumns ? "flex-row items-center gap-16 px-10" : "gap-4"}>
           <View className={hasTwoColumns ? "flex-1 gap-4" : "gap-4"}>
-            <Orb size={orbSize} />
+            <Orb size={ORB_DIAMETERS[sizeClass]} />
             {isEmpty ? (
               <Welcome />
             ) : (

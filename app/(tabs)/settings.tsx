@@ -18,8 +18,8 @@ import { useTranslator } from "@/i18n/use-translator";
 
 export default function SettingsScreen(): ReactElement {
   const { t } = useTranslator();
-  const { isTablet } = useLayout();
-  const columnClass = isTablet ? "flex-1 gap-3" : "gap-3";
+  const { isWide } = useLayout();
+  const columnClass = isWide ? "flex-1 gap-3" : "gap-3";
   return (
     <ScreenFrame>
       <ScreenBody width="wide">
@@ -28,7 +28,7 @@ export default function SettingsScreen(): ReactElement {
           <HelpLink hasIcon />
         </View>
         <ReadProblemNotice />
-        <View className={isTablet ? "flex-row gap-6" : "gap-3"}>
+        <View className={isWide ? "flex-row gap-6" : "gap-3"}>
           <View className={columnClass}>
             <SectionLabel label={t("settings.language")} />
             <LanguagePicker />

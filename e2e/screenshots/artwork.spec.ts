@@ -3,8 +3,8 @@ import path from "node:path";
 
 import { DECKS } from "@/domain/steps";
 
-import { isSceneSelected } from "../scenes";
-import { SAMPLE_IDS } from "../scenes/scene";
+import { isStateSelected } from "../screen-states";
+import { SAMPLE_IDS } from "../screen-states/screen-state";
 import { showWholeDeck, TALL_VIEWPORT_HEIGHT } from "../support/decks";
 import { LOCALES } from "../support/devices";
 import { test } from "../support/fixtures";
@@ -17,7 +17,7 @@ const DECK_SHEET_BOTTOM_MARGIN = 20;
 const SHARED_IMAGES = [
   { name: "shared-image-individual", sample: "individual-board" },
   { name: "shared-image-collective", sample: "collective-board" },
-  { name: "shared-image-fullest", sample: "full-board" },
+  { name: "shared-image-max", sample: "full-board" },
 ];
 
 for (const language of SELECTED_LANGUAGES) {
@@ -27,7 +27,7 @@ for (const language of SELECTED_LANGUAGES) {
       viewport: { width: DECK_SHEET_WIDTH, height: TALL_VIEWPORT_HEIGHT },
     });
 
-    for (const deck of DECKS.filter((name) => isSceneSelected(`deck-${name}`))) {
+    for (const deck of DECKS.filter((name) => isStateSelected(`deck-${name}`))) {
       test(`deck-${deck}`, async ({ app, page }) => {
         await app.launch({ sample: "empty", path: "/cards" });
         await showWholeDeck(app, deck);
@@ -46,7 +46,7 @@ for (const language of SELECTED_LANGUAGES) {
     // The app scales the image by the pixel ratio, which must equal that of the capturer's stand-in.
     test.use({ locale: LOCALES[language], deviceScaleFactor: 3 });
 
-    for (const { name, sample } of SHARED_IMAGES.filter((image) => isSceneSelected(image.name))) {
+    for (const { name, sample } of SHARED_IMAGES.filter((image) => isStateSelected(image.name))) {
       test(name, async ({ app }) => {
         await app.launch({ sample, path: `/share/${SAMPLE_IDS.draft}` });
         await app.waitUntilIdle();

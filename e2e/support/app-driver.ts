@@ -2,6 +2,7 @@ import { readFile } from "node:fs/promises";
 
 import { expect, type Locator, type Page } from "@playwright/test";
 
+import { DOUBLE_TAP_INTERVAL_MS } from "@/design-system/motion";
 import type { Language } from "@/domain/language";
 import { getTranslator, type StringKey, type Translator } from "@/i18n/translator";
 
@@ -10,8 +11,7 @@ import type { FaultName } from "../../dev/stand-ins/inject-fault";
 type Role = Parameters<Page["getByRole"]>[0];
 type Values = Parameters<Translator["t"]>[1];
 
-/** The session flow ignores navigation for 400 ms after a screen change, which it takes for a double tap. */
-const DOUBLE_TAP_INTERVAL_MS = 420;
+const DOUBLE_TAP_MARGIN_MS = 20;
 /** Longer than the delay between two board phases and than the delay before a heading takes the focus. */
 const IDLE_INTERVAL_MS = 160;
 
@@ -21,6 +21,8 @@ export interface LaunchOptions {
   sample?: string;
   fault?: FaultName;
   permission?: "denied";
+  /** Simulates an on-screen keyboard of this height. */
+  keyboardHeight?: number;
 }
 
 /** Operates the app by role and accessible name, with the names taken from the app's string tables. */
@@ -85,7 +87,7 @@ export class AppDriver {
   async tapFlowButton(target: StringKey | Locator): Promise<void> {
     const button = typeof target === "string" ? this.getButton(target) : target;
     await expect(button).toBeEnabled();
-    await this.waitUntilIdle(DOUBLE_TAP_INTERVAL_MS);
+    await this.waitUntilIdle(DOUBLE_TAP_INTERVAL_MS + DOUBLE_TAP_MARGIN_MS);
     await button.tap();
     // The previous step stays in the document while it fades out.
     await this.waitUntilIdle();

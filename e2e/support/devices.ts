@@ -6,6 +6,8 @@ export const VIEWPORTS = {
   "320x568": { width: 320, height: 568 },
   "390x844": { width: 390, height: 844 },
   "820x1180": { width: 820, height: 1180 },
+  /** The narrowest screen with a seven-column board. */
+  "1024x768": { width: 1024, height: 768 },
   "1180x820": { width: 1180, height: 820 },
 };
 

@@ -5,7 +5,7 @@ import { getDefaultLanguage } from "@/domain/language";
 import { AppDriver } from "./app-driver";
 
 interface Fixtures {
-  /** Speaks the language of the `locale` option. */
+  /** Uses the string table of the `locale` option. */
   app: AppDriver;
   /** Fails the test on any console error, console warning, uncaught exception or request to another origin. */
   pageMonitor: void;

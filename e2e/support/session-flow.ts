@@ -39,8 +39,12 @@ export async function enterSituation(app: AppDriver, title: string): Promise<voi
   await app.tapFlowButton("session.forward.next");
 }
 
-export async function enterParticipantName(app: AppDriver, number: number, name: string): Promise<void> {
-  await app.getControl("textbox", "participants.nameLabel", { number }).fill(name);
+export async function enterParticipantName(
+  app: AppDriver,
+  participantNumber: number,
+  name: string,
+): Promise<void> {
+  await app.getControl("textbox", "participants.nameLabel", { number: participantNumber }).fill(name);
 }
 
 /** Selects the first card of `step` and taps the main button, whatever its label is at this turn. */

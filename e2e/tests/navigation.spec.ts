@@ -1,4 +1,4 @@
-import { SAMPLE_IDS } from "../scenes/scene";
+import { SAMPLE_IDS } from "../screen-states/screen-state";
 import type { AppDriver } from "../support/app-driver";
 import { expect, test } from "../support/fixtures";
 import { expectSelectedTab, expectStep, getSessionRows } from "../support/session-flow";

@@ -1,4 +1,4 @@
-import { SAMPLE_IDS } from "../scenes/scene";
+import { SAMPLE_IDS } from "../screen-states/screen-state";
 import { expect, test } from "../support/fixtures";
 import { summarizePng } from "../support/png";
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useLayout } from "@/design-system/layout";
 import { colors } from "@/design-system/tokens";
 
 import { AppText } from "./app-text";
@@ -17,14 +18,17 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
   useAnnouncement(title);
+  const isLarge = useLayout().sizeClass === "tablet";
   return (
-    <View className="w-full max-w-[360px] items-center gap-2 self-center px-2 py-6">
+    <View
+      className={`w-full items-center gap-2 self-center px-2 ${isLarge ? "max-w-[520px] py-20" : "max-w-[360px] py-6"}`}
+    >
       <View className="mb-2 rounded-pill bg-primary/5 p-3">
         <View className="rounded-pill bg-primary/10 p-5">
-          <Icon name={icon} size={32} color={colors.primary} />
+          <Icon name={icon} size={isLarge ? 56 : 32} color={colors.primary} />
         </View>
       </View>
-      <AppText role="heading" variant="heading" className="text-center">
+      <AppText role="heading" variant={isLarge ? "title" : "heading"} className="text-center">
         {title}
       </AppText>
       <AppText tone="secondary" className="text-center">

@@ -22,7 +22,8 @@ export function ScreenTitle({
 }: ScreenTitleProps): ReactElement {
   const headingRef = useInitialFocus();
   const { isCompact, isTablet } = useLayout();
-  const alignment = isCentered ? "max-w-[360px] self-center text-center" : "";
+  const maxWidthClass = isTablet ? "max-w-[560px]" : "max-w-[360px]";
+  const alignment = isCentered ? `${maxWidthClass} self-center text-center` : "";
   return (
     <View className="gap-1.5">
       <AppText

@@ -11,7 +11,7 @@ import { FieldError } from "./field-error";
 import type { TextInputState } from "./hooks/use-autosaved-text";
 
 /** A multiline field scrolls inside a fixed height that fits above the keyboard, so its caret stays visible. */
-const MULTILINE_HEIGHTS = { short: 104, regular: 136 };
+const MULTILINE_HEIGHTS = { short: 104, regular: 136, tablet: 168 };
 
 interface TextFieldProps
   extends
@@ -33,10 +33,10 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const { language } = useTranslator();
-  const { isShort } = useLayout();
+  const { sizeClass } = useLayout();
   const { value, maxLength, multiline } = inputProps;
   const multilineStyle = {
-    height: MULTILINE_HEIGHTS[isShort ? "short" : "regular"],
+    height: MULTILINE_HEIGHTS[sizeClass],
     paddingTop: 14,
     paddingBottom: 14,
   };

@@ -11,7 +11,9 @@ const SHORT_HEIGHT = 700;
 const LANDSCAPE_PHONE_HEIGHT = 480;
 
 /** Maximum content widths, padding excluded. */
-export const CONTENT_WIDTHS = { narrow: 600, wide: 1200 } as const;
+export const CONTENT_WIDTHS = { narrow: 600, split: 960, wide: 1200 } as const;
+export const SIDE_PANE_WIDTH = 360;
+export const PANE_GAP = 48;
 
 /** Width at font scale 1 of the longest word in a card label, at 16 and at 18 points. */
 const COMPACT_LABEL_WIDTH = 112;
@@ -22,7 +24,11 @@ const PREFERRED_TABLET_TILE_WIDTH = 180;
 const MAX_CARD_COLUMN_COUNT = 5;
 const PREFERRED_PHRASE_WIDTH = 340;
 
+/** Chooses the size of artwork. A short window comes first, whatever its width. */
+export type SizeClass = "short" | "regular" | "tablet";
+
 export interface Layout {
+  sizeClass: SizeClass;
   /** Width of wide content between the screen paddings. */
   contentWidth: number;
   isCompact: boolean;
@@ -32,6 +38,10 @@ export interface Layout {
   /** Seven board columns fit with every label unbroken. */
   isWide: boolean;
   isShort: boolean;
+  /** A form has room for a second pane beside it. */
+  hasSidePane: boolean;
+  /** Width of narrow content, or of the pane beside the side pane. */
+  mainPaneWidth: number;
   /** With large text, or on a phone in landscape, a fixed header would leave no room for content. */
   hasScrollingHeader: boolean;
   cardColumnCount: number;
@@ -53,13 +63,23 @@ export function calculateLayout(width: number, height: number, fontScale: number
     countColumns(PREFERRED_TABLET_TILE_WIDTH * textScale),
   );
   const cardColumnCount = Math.max(phoneColumnCount, tabletColumnCount);
+  const isTablet = scaledWidth >= TABLET_BREAKPOINT;
+  const isWide = scaledWidth >= WIDE_BREAKPOINT;
+  const isShort = height / textScale < SHORT_HEIGHT;
+  const hasSidePane = isWide && !isShort;
+  const tallSizeClass = isTablet ? "tablet" : "regular";
   return {
+    sizeClass: isShort ? "short" : tallSizeClass,
     contentWidth,
     isCompact: scaledWidth < COMPACT_BREAKPOINT,
     isLargeText: scaledWidth < LARGE_TEXT_BREAKPOINT,
-    isTablet: scaledWidth >= TABLET_BREAKPOINT,
-    isWide: scaledWidth >= WIDE_BREAKPOINT,
-    isShort: height / textScale < SHORT_HEIGHT,
+    isTablet,
+    isWide,
+    isShort,
+    hasSidePane,
+    mainPaneWidth: hasSidePane
+      ? CONTENT_WIDTHS.split - SIDE_PANE_WIDTH - PANE_GAP
+      : Math.min(contentWidth, CONTENT_WIDTHS.narrow),
     hasScrollingHeader: scaledWidth < LARGE_TEXT_BREAKPOINT || height < LANDSCAPE_PHONE_HEIGHT,
     cardColumnCount,
     phraseColumnCount: countColumns(PREFERRED_PHRASE_WIDTH * textScale),

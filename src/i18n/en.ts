@@ -269,6 +269,7 @@ export const en = {
     year: "Year",
     months: "Sessions per month",
     emptyBody: "After your first session, you’ll see your weeks and the cards you return to.",
+    latestMonths: "Latest",
   },
   settings: {
     language: "Language",
@@ -362,6 +363,8 @@ export const en = {
     action: "Delete everything",
     label: "Type %{word} to confirm",
     failed: "Not everything could be deleted. Please try again.",
+    copyTitle: "Want to keep a copy?",
+    copyBody: "Go back and choose “Export data” first.",
   },
   storage: {
     writeFailed: "Your latest changes aren’t saved yet. Keep the app open and retry.",

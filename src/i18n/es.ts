@@ -274,6 +274,7 @@ export const es: Strings = {
     year: "Año",
     months: "Sesiones por mes",
     emptyBody: "Después de tu primera sesión verás tus semanas y las cartas a las que vuelves.",
+    latestMonths: "Recientes",
   },
   settings: {
     language: "Idioma",
@@ -370,6 +371,8 @@ export const es: Strings = {
     action: "Borrar todo",
     label: "Escribe %{word} para confirmar",
     failed: "No se pudieron borrar todos los datos. Inténtalo de nuevo.",
+    copyTitle: "¿Quieres conservar una copia?",
+    copyBody: "Vuelve atrás y elige primero «Exportar datos».",
   },
   storage: {
     writeFailed: "Tus últimos cambios aún no están guardados. Deja la app abierta e inténtalo de nuevo.",

@@ -275,6 +275,7 @@ export const it: Strings = {
     year: "Anno",
     months: "Sessioni per mese",
     emptyBody: "Dopo la prima sessione vedrai le tue settimane e le carte a cui torni.",
+    latestMonths: "Recenti",
   },
   settings: {
     language: "Lingua",
@@ -369,6 +370,8 @@ export const it: Strings = {
     action: "Elimina tutto",
     label: "Scrivi %{word} per confermare",
     failed: "Non è stato possibile eliminare tutto. Riprova.",
+    copyTitle: "Vuoi tenere una copia?",
+    copyBody: "Torna indietro e scegli prima «Esporta i dati».",
   },
   storage: {
     writeFailed: "Le ultime modifiche non sono ancora salvate. Tieni aperta l’app e riprova.",

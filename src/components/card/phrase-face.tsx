@@ -28,6 +28,7 @@ export const PhraseFace = memo(function PhraseFace({
   const { isLargeText } = useLayout();
   const { hue, order } = getArtwork(cardId);
   const starsPath = getStarPath(17, 15, 7 + (order % 3)) + getStarPath(30 + (order % 4) * 4, 8, 3.5);
+  const regularPadding = isLargeText ? "px-3 py-8" : "px-9 py-5";
   const stars = (
     <Svg aria-hidden width={48} height={26}>
       <Path d={starsPath} fill={colors.highlight} fillOpacity={0.7} />
@@ -35,7 +36,7 @@ export const PhraseFace = memo(function PhraseFace({
   );
   return (
     <View
-      className={`min-h-24 grow justify-center gap-1 overflow-hidden rounded-field ${isCompact ? "px-2 py-6" : isLargeText ? "px-3 py-8" : "px-9 py-5"}`}
+      className={`min-h-24 grow justify-center gap-1 overflow-hidden rounded-field ${isCompact ? "px-2 py-6" : regularPadding}`}
     >
       <GradientFill hue={hue} />
       <View className="absolute left-0 top-0">{stars}</View>

@@ -8,8 +8,8 @@ import { useFocusedInputScroll } from "./use-focused-input-scroll";
 
 /** Room for the rounded top of a footer or tab bar, which overlaps the scrolling content. */
 export const CONTENT_BOTTOM_PADDING = 64;
-/** Room for a field's error message. */
-const SPACE_BELOW_INPUT = 32;
+/** Room for a field's label and its error message. */
+const INPUT_MARGINS = { above: 40, below: 32 };
 
 interface ScreenBodyProps {
   /** Fixed above the content; with large text it scrolls away with it. */
@@ -23,7 +23,7 @@ interface ScreenBodyProps {
 export function ScreenBody({ header, width, isCentered = false, children }: ScreenBodyProps): ReactElement {
   const { hasScrollingHeader } = useLayout();
   const scrollViewRef = useRef<ScrollView>(null);
-  const { containerProps, scrollViewProps } = useFocusedInputScroll(SPACE_BELOW_INPUT, (y) =>
+  const { containerProps, scrollViewProps } = useFocusedInputScroll(INPUT_MARGINS, (y) =>
     scrollViewRef.current?.scrollTo({ y }),
   );
   return (

@@ -13,7 +13,7 @@ const CELL_PADDING = GRID_GAP / 2;
 const LIST_PADDING = SCREEN_PADDING - CELL_PADDING;
 const MIN_HEADER_HEIGHT = 200;
 /** Room for the filters and the first row of results. */
-const SPACE_BELOW_SEARCH = 280;
+const SEARCH_MARGINS = { above: 8, below: 280 };
 
 interface ScreenListProps<Item> {
   items: Item[];
@@ -42,7 +42,7 @@ export function ScreenList<Item>({
 }: ScreenListProps<Item>): ReactElement {
   const { height } = useWindowDimensions();
   const listRef = useRef<FlatList<Item[]>>(null);
-  const { containerProps, scrollViewProps } = useFocusedInputScroll(SPACE_BELOW_SEARCH, (offset) =>
+  const { containerProps, scrollViewProps } = useFocusedInputScroll(SEARCH_MARGINS, (offset) =>
     listRef.current?.scrollToOffset({ offset }),
   );
   const rows = useMemo(() => packRows(items, columnCount, getSpan), [items, columnCount, getSpan]);

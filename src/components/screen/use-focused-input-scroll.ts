@@ -4,7 +4,11 @@ import { type ScrollViewProps, TextInput, type View, type ViewProps } from "reac
 
 import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 
-const MIN_SPACE_ABOVE = 8;
+/** Points to keep in view around the input, where they fit. `above` has priority. */
+interface InputMargins {
+  above: number;
+  below: number;
+}
 
 interface FocusedInputScroll {
   /** For a view that starts at the top of the scroll content and contains the inputs. */
@@ -13,11 +17,11 @@ interface FocusedInputScroll {
 }
 
 /**
- * Keeps the focused input in view while the keyboard is open, with `spaceBelow` points under it where they fit.
+ * Keeps the focused input in view while the keyboard is open.
  * React Native does not scroll on iOS, and on Android only to the input's bottom edge.
  */
 export function useFocusedInputScroll(
-  spaceBelow: number,
+  margins: InputMargins,
   scrollToOffset: (offset: number) => void,
 ): FocusedInputScroll {
   const containerRef = useRef<View>(null);
@@ -31,9 +35,10 @@ export function useFocusedInputScroll(
     TextInput.State.currentlyFocusedInput()?.measureLayout(
       containerRef.current,
       (_left, top, _width, height) => {
-        const minOffset = top + height + spaceBelow - viewportHeight;
-        const maxOffset = Math.max(0, top - MIN_SPACE_ABOVE);
-        scrollToOffset(Math.min(maxOffset, Math.max(minOffset, scrollOffsetRef.current)));
+        const minOffset = top + height - viewportHeight;
+        const offsetWithMarginBelow = Math.max(minOffset + margins.below, scrollOffsetRef.current);
+        const offsetWithMargins = Math.min(offsetWithMarginBelow, top - margins.above);
+        scrollToOffset(Math.max(0, minOffset, offsetWithMargins));
       },
     );
   });

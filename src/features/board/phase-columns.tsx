@@ -17,7 +17,10 @@ import { SelectionTile } from "./selection-tile";
 
 type HeightListener = (participantId: string, step: Step, height: number) => void;
 
-/** Seven columns. Each participant's cards start at the same height in all of them, so they also read as a row. */
+/**
+ * Seven columns. Each participant's cards start at the same height in all of them, so they also read as a row.
+ * Every row repeats the phase headings, which would otherwise scroll out of view.
+ */
 export function PhaseColumns(): ReactElement {
   const { session } = useBoard();
   const revealedPhaseCount = useRevealedPhaseCount();
@@ -30,12 +33,16 @@ export function PhaseColumns(): ReactElement {
   }, []);
 
   function renderCells(step: Step): ReactElement[] {
-    return session.participants.map((participant) => (
-      <View
-        key={participant.id}
-        style={{ minHeight: Math.max(0, ...Object.values(cellHeights[participant.id] ?? {})) }}
-      >
-        <ParticipantCell step={step} participant={participant} onHeight={recordHeight} />
+    return session.participants.map((participant, participantIndex) => (
+      <View key={participant.id} className="gap-2">
+        {participantIndex > 0 && (
+          <View aria-hidden className="border-t border-surfaceSelected pt-1.5">
+            <PhaseHeading step={step} isInColumn />
+          </View>
+        )}
+        <View style={{ minHeight: Math.max(0, ...Object.values(cellHeights[participant.id] ?? {})) }}>
+          <ParticipantCell step={step} participant={participant} onHeight={recordHeight} />
+        </View>
       </View>
     ));
   }

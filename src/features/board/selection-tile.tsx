@@ -11,7 +11,7 @@ import type { Selection } from "@/domain/session";
 import { SelectionNote } from "./selection-note";
 import { useSelectionDescription } from "./use-selection-description";
 
-/** A selection in the column layout. */
+/** A selection on a tablet. */
 export function SelectionTile({ selection }: { selection: Selection }): ReactElement {
   const { label, isShared, accessibleName } = useSelectionDescription(selection);
   return (

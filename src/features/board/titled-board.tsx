@@ -37,6 +37,7 @@ export function TitledBoard({ session, localDate }: TitledBoardProps): ReactElem
         layout={isWide ? "columns" : "list"}
         participantsPerRow={isTablet ? 2 : 1}
         isNarrow={isLargeText}
+        hasTiles={isTablet && session.mode === "individual"}
       />
     </>
   );

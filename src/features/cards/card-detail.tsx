@@ -18,18 +18,21 @@ import { useLayout } from "@/design-system/layout";
 import { hues } from "@/design-system/tokens";
 import { useTranslator } from "@/i18n/use-translator";
 
+const ARTWORK_HEIGHTS = { short: 140, regular: 270, tablet: 320 };
+
 export function CardDetail({ card, group }: { card: Card; group: CardGroup }): ReactElement {
   const { t, language } = useTranslator();
-  const { isShort, isCompact } = useLayout();
+  const { sizeClass, isCompact, isTablet } = useLayout();
   const { pinnedCardIds, setPinned } = usePins();
   const isPinned = pinnedCardIds.has(card.id);
   const pinAction = usePinAction(card, isPinned, setPinned);
-  const labelVariant = card.deck === "phrase" ? "phrase" : isCompact ? "title" : "display";
+  const headingVariant = isCompact ? "title" : "display";
+  const labelVariant = card.deck === "phrase" ? "phrase" : headingVariant;
   return (
     <ScreenFrame hue={group.hue}>
       <ScreenBody header={<ScreenHeader />} isCentered>
-        <Panel className="w-full max-w-[400px] self-center p-2">
-          <CardArtwork {...getArtwork(card.id)} height={isShort ? 140 : 270} />
+        <Panel className={`w-full self-center p-2 ${isTablet ? "" : "max-w-[400px]"}`}>
+          <CardArtwork {...getArtwork(card.id)} height={ARTWORK_HEIGHTS[sizeClass]} />
           <View className="gap-2 px-2 py-5">
             <AppText variant="overline" className="text-center" style={{ color: hues[group.hue].deep }}>
               {t(`decks.${card.deck}`)} · {group.name[language]}

@@ -10,27 +10,35 @@ import { useTranslator } from "@/i18n/use-translator";
 
 import { TotalRow } from "./total-row";
 
-/** Up to this many months are listed together; beyond it, one year at a time. */
-const MAX_MONTH_ROW_COUNT = 12;
+/** The latest months are listed first; earlier ones are reached by year. */
+const LATEST_MONTH_COUNT = 12;
+const LATEST = "latest";
 
 export function MonthTotals({ sessions }: { sessions: CompletedSession[] }): ReactElement {
   const { t, language } = useTranslator();
   const groups = useMemo(() => groupSessionsByMonth(sessions), [sessions]);
   const years = [...new Set(groups.map(({ month }) => month.slice(0, 4)))];
-  const [chosenYear, setChosenYear] = useState<string>();
-  const year = years.find((candidate) => candidate === chosenYear) ?? years[0] ?? "";
-  const isSplitByYear = groups.length > MAX_MONTH_ROW_COUNT;
-  const shownGroups = isSplitByYear ? groups.filter(({ month }) => month.startsWith(year)) : groups;
+  const [chosenYear, setChosenYear] = useState(LATEST);
+  const hasYearFilter = groups.length > LATEST_MONTH_COUNT;
+  // The mode filter can remove the chosen year.
+  const year = hasYearFilter && years.includes(chosenYear) ? chosenYear : LATEST;
+  const shownGroups =
+    year === LATEST
+      ? groups.slice(0, LATEST_MONTH_COUNT)
+      : groups.filter(({ month }) => month.startsWith(year));
   const maxCount = Math.max(...groups.map((group) => group.sessions.length));
   return (
     <Panel className="gap-3 p-4">
       <AppText role="heading" variant="heading">
         {t("progress.months")}
       </AppText>
-      {isSplitByYear && (
+      {hasYearFilter && (
         <ChipGroup
           label={t("progress.year")}
-          options={years.map((value) => ({ value, label: value }))}
+          options={[
+            { value: LATEST, label: t("progress.latestMonths") },
+            ...years.map((value) => ({ value, label: value })),
+          ]}
           value={year}
           onChange={setChosenYear}
         />

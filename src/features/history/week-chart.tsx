@@ -14,7 +14,7 @@ import type { CompletedSession } from "@/domain/session";
 import { formatLocalDate } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
-const CHART_HEIGHT = 170;
+const CHART_HEIGHTS = { short: 170, regular: 170, tablet: 250 };
 /** The panel's left and right border. */
 const CHART_INSET = 2;
 const EMPTY_BAR_HEIGHT = 4;
@@ -32,7 +32,7 @@ const CHART_THEME = {
 
 export function WeekChart({ sessions }: { sessions: CompletedSession[] }): ReactElement {
   const { t, language } = useTranslator();
-  const { contentWidth } = useLayout();
+  const { contentWidth, sizeClass } = useLayout();
   const today = useToday();
   const firstWeekday = useFirstWeekday();
   const weeks = useMemo(
@@ -64,7 +64,7 @@ export function WeekChart({ sessions }: { sessions: CompletedSession[] }): React
             xKey="weekStart"
             yKey="sessionCount"
             width={contentWidth - CHART_INSET}
-            height={CHART_HEIGHT}
+            height={CHART_HEIGHTS[sizeClass]}
             theme={CHART_THEME}
             yDomain={[0, Math.max(MIN_AXIS_MAXIMUM, ...counts) * VALUE_LABEL_HEADROOM]}
             showValuesOnTopOfBars

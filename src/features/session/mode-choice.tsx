@@ -22,6 +22,8 @@ import { useStores } from "@/store/stores-provider";
 
 import type { SessionNavigation } from "./use-session-navigation";
 
+const ARTWORK_HEIGHTS = { short: 92, regular: 150, tablet: 340 };
+
 const MODE_ARTWORKS: Record<SessionMode, Artwork> = {
   individual: { hue: "lilac", glyph: PersonSimpleTaiChiIcon, deck: "sensation", order: 0 },
   collective: { hue: "coral", glyph: UsersThreeIcon, deck: "need", order: 2 },
@@ -30,8 +32,7 @@ const MODE_ARTWORKS: Record<SessionMode, Artwork> = {
 export function ModeChoice({ navigation }: { navigation: SessionNavigation }): ReactElement {
   const { t } = useTranslator();
   const { draft } = useStores();
-  const { isTablet, isShort } = useLayout();
-  const artworkHeight = isShort ? 92 : isTablet ? 300 : 150;
+  const { isTablet, sizeClass } = useLayout();
   return (
     <ScreenFrame>
       <ScreenBody
@@ -55,7 +56,7 @@ export function ModeChoice({ navigation }: { navigation: SessionNavigation }): R
               onPress={() => navigation.runUnlessDoubleTap(() => draft.start(mode))}
             >
               <Panel className="grow p-2">
-                <CardArtwork {...MODE_ARTWORKS[mode]} height={artworkHeight} />
+                <CardArtwork {...MODE_ARTWORKS[mode]} height={ARTWORK_HEIGHTS[sizeClass]} />
                 <View className="flex-row items-center gap-3 p-3">
                   <View className="flex-1 gap-0.5">
                     <AppText variant="heading">{t(`modes.${mode}`)}</AppText>

@@ -1,15 +1,17 @@
+import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
 import { Button } from "@/components/button";
+import type { Artwork } from "@/components/card/card-artwork";
 import { IconButton } from "@/components/icon-button";
 import { InfoRow } from "@/components/info-row";
 import { Panel } from "@/components/panel";
-import { ScreenBody } from "@/components/screen/screen-body";
-import { ScreenFooter } from "@/components/screen/screen-footer";
+import { FormBody } from "@/components/screen/form-body";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
+import { SplitFooter } from "@/components/screen/split-layout";
 import { ScreenTitle } from "@/components/screen-title";
 import { addParticipant } from "@/domain/participants";
 import { MAX_PARTICIPANT_COUNT } from "@/domain/session";
@@ -21,6 +23,8 @@ import { useDraft, useStores } from "@/store/stores-provider";
 
 import { ParticipantRow } from "./participant-row";
 import type { SessionNavigation } from "./use-session-navigation";
+
+const ARTWORK: Artwork = { hue: "coral", deck: "emotion", order: 0, glyph: UsersThreeIcon };
 
 export function ParticipantList({ navigation }: { navigation: SessionNavigation }): ReactElement {
   const { t } = useTranslator();
@@ -37,7 +41,8 @@ export function ParticipantList({ navigation }: { navigation: SessionNavigation 
 
   return (
     <ScreenFrame>
-      <ScreenBody
+      <FormBody
+        artwork={ARTWORK}
         header={
           <ScreenHeader onBack={navigation.goBack}>
             <HelpLink />
@@ -66,15 +71,15 @@ export function ParticipantList({ navigation }: { navigation: SessionNavigation 
         <Panel className="p-4">
           <InfoRow icon="chatbubbles-outline" body={t("participants.safety")} />
         </Panel>
-      </ScreenBody>
-      <ScreenFooter>
+      </FormBody>
+      <SplitFooter>
         <Button
           label={t("common.continue")}
           trailingIcon="arrow-forward"
           isDisabled={!canContinue}
           onPress={navigation.goForward}
         />
-      </ScreenFooter>
+      </SplitFooter>
     </ScreenFrame>
   );
 }

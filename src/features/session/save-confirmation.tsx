@@ -14,13 +14,15 @@ import { ScreenBody } from "@/components/screen/screen-body";
 import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenTitle } from "@/components/screen-title";
-import { useLayout } from "@/design-system/layout";
+import { getColumnWidth, useLayout } from "@/design-system/layout";
 import { FADE_DURATION_MS } from "@/design-system/motion";
 import { type CompletedSession, getSelections } from "@/domain/session";
 import { isSkipCardId, STEP_BY_DECK } from "@/domain/steps";
 import { useTranslator } from "@/i18n/use-translator";
 
 import type { SessionNavigation } from "./use-session-navigation";
+
+const ORB_DIAMETERS = { short: 140, regular: 230, tablet: 300 };
 
 interface SaveConfirmationProps {
   session: CompletedSession;
@@ -30,7 +32,7 @@ interface SaveConfirmationProps {
 export function SaveConfirmation({ session, navigation }: SaveConfirmationProps): ReactElement {
   const translator = useTranslator();
   const { t } = translator;
-  const { isShort } = useLayout();
+  const { sizeClass, isTablet, phraseColumnCount } = useLayout();
   useAnnouncement(t("saved.label"));
   const isCollective = session.mode === "collective";
   const phrases = session.participants.flatMap((participant) =>
@@ -38,6 +40,7 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
       .filter(({ cardId }) => !isSkipCardId(cardId))
       .map((selection) => ({ participant, selection })),
   );
+  const columnCount = isTablet ? Math.min(phraseColumnCount, phrases.length) : 1;
   const individualTitleKey = phrases.length > 0 ? "saved.title" : "saved.titleWithoutPhrase";
 
   function openHistory(): void {
@@ -46,23 +49,29 @@ export function SaveConfirmation({ session, navigation }: SaveConfirmationProps)
 
   return (
     <ScreenFrame hue="iris">
-      <ScreenBody isCentered>
-        <Orb size={isShort ? 140 : 230} />
+      <ScreenBody width={columnCount > 1 ? "wide" : "narrow"} isCentered>
+        <Orb size={ORB_DIAMETERS[sizeClass]} />
         <View className="gap-2">
           <AppText variant="overline" tone="primary" className="text-center">
             {t("saved.label")}
           </AppText>
           <ScreenTitle title={t(isCollective ? "saved.collectiveTitle" : individualTitleKey)} isCentered />
         </View>
-        <FadeInView delayMs={FADE_DURATION_MS} style={{ gap: 12 }}>
-          {phrases.map(({ participant, selection }) => (
-            <View key={selection.id} className="gap-1.5">
-              {isCollective && (
-                <ParticipantTag participant={participant} participants={session.participants} />
-              )}
-              <PhraseFace cardId={selection.cardId} text={getSelectionLabel(selection, translator)} />
-            </View>
-          ))}
+        <FadeInView delayMs={FADE_DURATION_MS}>
+          <View className="-m-1.5 flex-row flex-wrap justify-center">
+            {phrases.map(({ participant, selection }) => (
+              <View
+                key={selection.id}
+                className="gap-1.5 p-1.5"
+                style={{ width: getColumnWidth(columnCount) }}
+              >
+                {isCollective && (
+                  <ParticipantTag participant={participant} participants={session.participants} />
+                )}
+                <PhraseFace cardId={selection.cardId} text={getSelectionLabel(selection, translator)} />
+              </View>
+            ))}
+          </View>
         </FadeInView>
       </ScreenBody>
       <ScreenFooter>

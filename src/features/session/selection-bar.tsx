@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/app-text";
@@ -33,6 +33,30 @@ export function SelectionBar({ step, selections, onRemove }: SelectionBarProps):
   const notesIcon = selections.every(({ note }) => isBlank(note)) ? "create-outline" : "create";
   const openNotes = (): void => router.navigate("/session/notes");
 
+  function renderRemainingSpace(): ReactNode {
+    if (firstSelection === undefined) {
+      return (
+        <AppText variant="small" tone="secondary" className="shrink pl-1" maxFontSizeMultiplier={1.4}>
+          {t(isPhraseStep ? "session.choosePhrase" : "session.chooseCards")}
+        </AppText>
+      );
+    }
+    if (isPhraseStep) {
+      return (
+        <AppText
+          variant="caption"
+          tone="secondary"
+          className="shrink px-1"
+          numberOfLines={3}
+          maxFontSizeMultiplier={1.2}
+        >
+          {getSelectionLabel(firstSelection, translator)}
+        </AppText>
+      );
+    }
+    return Array.from({ length: maxCount - selections.length }, (_, index) => <EmptySlot key={index} />);
+  }
+
   return (
     <View className="-mx-1.5 -mt-3">
       {/* Moving by heading takes a screen reader from the question straight here, past the grid. */}
@@ -47,25 +71,7 @@ export function SelectionBar({ step, selections, onRemove }: SelectionBarProps):
           <SelectedCard key={selection.id} selection={selection} onRemove={onRemove} />
         ))}
         {firstSelection === undefined && <EmptySlot />}
-        <View className="flex-1 flex-row items-center overflow-hidden">
-          {firstSelection === undefined ? (
-            <AppText variant="small" tone="secondary" className="shrink pl-1" maxFontSizeMultiplier={1.4}>
-              {t(isPhraseStep ? "session.choosePhrase" : "session.chooseCards")}
-            </AppText>
-          ) : isPhraseStep ? (
-            <AppText
-              variant="caption"
-              tone="secondary"
-              className="shrink px-1"
-              numberOfLines={3}
-              maxFontSizeMultiplier={1.2}
-            >
-              {getSelectionLabel(firstSelection, translator)}
-            </AppText>
-          ) : (
-            Array.from({ length: maxCount - selections.length }, (_, index) => <EmptySlot key={index} />)
-          )}
-        </View>
+        <View className="flex-1 flex-row items-center overflow-hidden">{renderRemainingSpace()}</View>
         {firstSelection !== undefined &&
           (isCompact ? (
             <IconButton label={t("session.notes")} icon={notesIcon} isFilled={false} onPress={openNotes} />

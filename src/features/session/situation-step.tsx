@@ -1,10 +1,12 @@
+import { SignpostIcon } from "phosphor-react-native/src/icons/Signpost";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
+import type { Artwork } from "@/components/card/card-artwork";
 import { Chip } from "@/components/chip";
 import { ChipRow } from "@/components/chip-row";
 import { useAutosavedText } from "@/components/hooks/use-autosaved-text";
-import { ScreenBody } from "@/components/screen/screen-body";
+import { FormBody } from "@/components/screen/form-body";
 import { ScreenTitle } from "@/components/screen-title";
 import { TextField } from "@/components/text-field";
 import { MAX_TEXT_LENGTHS } from "@/domain/session";
@@ -15,6 +17,8 @@ import { useDraft, useStores } from "@/store/stores-provider";
 import { useIsCollective } from "./use-is-collective";
 
 const SUGGESTIONS = ["work", "family", "partner", "health", "hardToSay"] as const;
+
+const ARTWORK: Artwork = { hue: "lilac", deck: "feeling", order: 0, glyph: SignpostIcon };
 
 export function SituationStep({ header }: { header?: ReactElement }): ReactElement {
   const { t } = useTranslator();
@@ -32,7 +36,7 @@ export function SituationStep({ header }: { header?: ReactElement }): ReactEleme
     onSave: (text) => draft.update((value) => ({ ...value, description: text })),
   });
   return (
-    <ScreenBody header={header}>
+    <FormBody artwork={ARTWORK} header={header}>
       <ScreenTitle
         title={t("questions.1")}
         body={t(isCollective ? "situation.collectiveBody" : "situation.body")}
@@ -65,6 +69,6 @@ export function SituationStep({ header }: { header?: ReactElement }): ReactEleme
         multiline
         {...description}
       />
-    </ScreenBody>
+    </FormBody>
   );
 }

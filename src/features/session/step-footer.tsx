@@ -7,10 +7,11 @@ import type { AccessibilityAction } from "@/components/card/card-pressable";
 import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 import { Notice } from "@/components/notice";
 import { ScreenFooter } from "@/components/screen/screen-footer";
+import { SplitFooter } from "@/components/screen/split-layout";
 import { useLayout } from "@/design-system/layout";
 import { getCurrentSelections } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
-import { isCardStep, type Step } from "@/domain/steps";
+import { SITUATION_STEP, type Step } from "@/domain/steps";
 import { canGoForward, getPositionKey } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
@@ -61,8 +62,19 @@ const FooterContent = memo(function FooterContent({
 }: FooterContentProps): ReactElement {
   const { t } = useTranslator();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const hasSelectionBar = isCardStep(step) && !isKeyboardVisible;
-  const isOneRow = useLayout().isTablet && hasSelectionBar;
+  const { isTablet } = useLayout();
+  const forwardButton = (
+    <Button
+      label={forwardAction.label}
+      trailingIcon="arrow-forward"
+      isDisabled={!isStepComplete}
+      onPress={forwardAction.run}
+    />
+  );
+  if (step === SITUATION_STEP) return <SplitFooter>{forwardButton}</SplitFooter>;
+
+  const hasSelectionBar = !isKeyboardVisible;
+  const isOneRow = isTablet && hasSelectionBar;
   return (
     <ScreenFooter width={isOneRow ? "wide" : "narrow"}>
       {notice && <Notice kind="information" message={t(`session.notices.${notice}`)} />}
@@ -72,14 +84,7 @@ const FooterContent = memo(function FooterContent({
             <SelectionBar step={step} selections={selections} onRemove={onRemove} />
           </View>
         )}
-        <View className={isOneRow ? "min-w-[280px]" : ""}>
-          <Button
-            label={forwardAction.label}
-            trailingIcon="arrow-forward"
-            isDisabled={!isStepComplete}
-            onPress={forwardAction.run}
-          />
-        </View>
+        <View className={isOneRow ? "min-w-[280px]" : ""}>{forwardButton}</View>
       </View>
     </ScreenFooter>
   );

@@ -29,6 +29,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
   const isCollective = useIsCollective();
   // A small phone has room for the turn bar or the indicator, not for both.
   const hasIndicatorRow = !isTablet && !(isShort && isCollective);
+  const phoneHelpClass = isLargeText ? "shrink" : "max-w-[92px]";
   const stepCounter = t("session.stepCounter", { step });
   const phaseName = t(`phases.${step}`);
   useAnnouncement(`${stepCounter}: ${phaseName}`);
@@ -51,7 +52,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
             <StepProgress step={step} />
           </View>
         )}
-        <View className={isTablet ? "flex-1 items-end" : isLargeText ? "shrink" : "max-w-[92px]"}>
+        <View className={isTablet ? "flex-1 items-end" : phoneHelpClass}>
           <HelpLink />
         </View>
         <IconButton label={t("common.close")} icon="close" onPress={navigation.exitToHome} />

@@ -1,11 +1,12 @@
+import { FeatherIcon } from "phosphor-react-native/src/icons/Feather";
 import type { ReactElement, ReactNode } from "react";
 
 import { Button } from "@/components/button";
 import { useNavigateBack } from "@/components/hooks/use-navigate-back";
-import { ScreenBody } from "@/components/screen/screen-body";
-import { ScreenFooter } from "@/components/screen/screen-footer";
+import { FormBody } from "@/components/screen/form-body";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
+import { SplitFooter } from "@/components/screen/split-layout";
 import { STEP_HUES } from "@/design-system/tokens";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
@@ -15,10 +16,11 @@ import { useDraft } from "@/store/stores-provider";
 export function TextEntryScreen({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslator();
   const navigateBack = useNavigateBack();
-  const hue = useDraft((draft) => STEP_HUES[draft.currentStep]);
+  const hue = useDraft((draft) => STEP_HUES[draft.currentStep]) ?? "lilac";
   return (
     <ScreenFrame hue={hue}>
-      <ScreenBody
+      <FormBody
+        artwork={{ hue, deck: "feeling", order: 2, glyph: FeatherIcon }}
         header={
           <ScreenHeader>
             <HelpLink />
@@ -26,10 +28,10 @@ export function TextEntryScreen({ children }: { children: ReactNode }): ReactEle
         }
       >
         {children}
-      </ScreenBody>
-      <ScreenFooter>
+      </FormBody>
+      <SplitFooter>
         <Button label={t("common.done")} onPress={navigateBack} />
-      </ScreenFooter>
+      </SplitFooter>
     </ScreenFrame>
   );
 }

@@ -4,6 +4,7 @@ import { useStore } from "zustand";
 
 import { Panel } from "@/components/panel";
 import { SwitchRow } from "@/components/switch-row";
+import { useLayout } from "@/design-system/layout";
 import { formatTime } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";
@@ -19,7 +20,8 @@ export function RemindersPanel(): ReactElement {
   const { enabled, weekdays, time } = useStore(reminders, ({ value }) => value);
   const problem = useStore(reminders.problem);
   const uses24HourClock = useCalendars()[0].uses24hourClock ?? true;
-  const [isEditingTime, setIsEditingTime] = useState(false);
+  const { hasSidePane } = useLayout();
+  const [isEditingTime, setIsEditingTime] = useState(hasSidePane);
   return (
     <Panel className="gap-0.5 p-1">
       <SwitchRow

@@ -75,6 +75,7 @@ function RestorePreview({ plan }: { plan: RestorePlan }): ReactElement {
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
+      {isRestorePlanEmpty(plan) && <AppText tone="secondary">{t("restore.unchanged")}</AppText>}
       {sessions.length > 0 && (
         <InfoRow
           icon="time-outline"

@@ -29,7 +29,8 @@ export function SettingsRow({
   isExpanded,
   onPress,
 }: SettingsRowProps): ReactElement {
-  const chevron = isExpanded === undefined ? "chevron-forward" : isExpanded ? "chevron-up" : "chevron-down";
+  const expansionChevron = isExpanded ? "chevron-up" : "chevron-down";
+  const chevron = isExpanded === undefined ? "chevron-forward" : expansionChevron;
   return (
     <Touchable
       label={[label, value, hint].filter(Boolean).join(". ")}

@@ -20,7 +20,8 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   const { t, language } = useTranslator();
   const firstWeekday = useFirstWeekday();
   const { contentWidth, isLargeText } = useLayout();
-  const columnCount = isLargeText ? 3 : contentWidth < MIN_SINGLE_ROW_WIDTH ? 4 : 7;
+  const regularColumnCount = contentWidth < MIN_SINGLE_ROW_WIDTH ? 4 : 7;
+  const columnCount = isLargeText ? 3 : regularColumnCount;
   const orderedWeekdays = Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
   return (
     <View

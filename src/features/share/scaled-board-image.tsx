@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { PixelRatio, View } from "react-native";
 
-import { CONTENT_WIDTHS, useLayout } from "@/design-system/layout";
+import { useLayout } from "@/design-system/layout";
 import type { Session } from "@/domain/session";
 import { useTranslator } from "@/i18n/use-translator";
 
@@ -20,7 +20,7 @@ interface ScaledBoardImageProps {
 /** Scales the image twice: to a size that the platform can capture, and from there to the preview's width. */
 export function ScaledBoardImage({ ref, session, localDate }: ScaledBoardImageProps): ReactElement {
   const { t } = useTranslator();
-  const { contentWidth } = useLayout();
+  const { mainPaneWidth } = useLayout();
   const textLength = session.selections.reduce(
     (length, { note = "" }) => length + note.length,
     session.description.length,
@@ -28,10 +28,7 @@ export function ScaledBoardImage({ ref, session, localDate }: ScaledBoardImagePr
   const { width, participantsPerRow } = getImageLayout(session.participants.length, textLength);
   const [height, setHeight] = useState(width);
   const captureScale = getCaptureScale(width, height, PixelRatio.get());
-  const previewScale = Math.min(
-    1,
-    (Math.min(contentWidth, CONTENT_WIDTHS.narrow) - 2 * BORDER_WIDTH) / width,
-  );
+  const previewScale = Math.min(1, (mainPaneWidth - 2 * BORDER_WIDTH) / width);
   return (
     <View
       accessible

@@ -6,10 +6,9 @@ import { ChipGroup } from "@/components/chip-group";
 import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
-import { ScreenBody } from "@/components/screen/screen-body";
-import { ScreenFooter } from "@/components/screen/screen-footer";
 import { ScreenFrame } from "@/components/screen/screen-frame";
 import { ScreenHeader } from "@/components/screen/screen-header";
+import { SplitBody, SplitFooter } from "@/components/screen/split-layout";
 import { SwitchRow } from "@/components/switch-row";
 import { PARTICIPANT_HUES } from "@/design-system/tokens";
 import { getDistinctName } from "@/domain/participants";
@@ -60,30 +59,34 @@ export function SharePreview({ session, localDate }: SharePreviewProps): ReactEl
     label: getDistinctName(participant, session.participants),
     hue: PARTICIPANT_HUES[participant.colorIndex],
   }));
+  const controls = (
+    <>
+      {session.mode === "collective" && (
+        <ChipGroup
+          label={t("share.whose")}
+          options={[{ value: EVERYONE, label: t("share.everyone") }, ...participantOptions]}
+          value={participantId}
+          onChange={chooseParticipant}
+        />
+      )}
+      {isSinglePerson && (
+        <Panel className="p-1">
+          <SwitchRow
+            label={t("share.includeNotes")}
+            icon="document-text-outline"
+            isOn={includesNotes}
+            onChange={setIncludesNotes}
+          />
+        </Panel>
+      )}
+    </>
+  );
   return (
     <ScreenFrame>
-      <ScreenBody header={<ScreenHeader title={t("share.title")} />}>
-        {session.mode === "collective" && (
-          <ChipGroup
-            label={t("share.whose")}
-            options={[{ value: EVERYONE, label: t("share.everyone") }, ...participantOptions]}
-            value={participantId}
-            onChange={chooseParticipant}
-          />
-        )}
-        {isSinglePerson && (
-          <Panel className="p-1">
-            <SwitchRow
-              label={t("share.includeNotes")}
-              icon="document-text-outline"
-              isOn={includesNotes}
-              onChange={setIncludesNotes}
-            />
-          </Panel>
-        )}
+      <SplitBody side={controls} header={<ScreenHeader title={t("share.title")} />}>
         <ScaledBoardImage ref={imageRef} session={sharedSession} localDate={localDate} />
-      </ScreenBody>
-      <ScreenFooter>
+      </SplitBody>
+      <SplitFooter>
         {sharing.hasFailed && <Notice message={t("share.failed")} />}
         <Button
           label={t("share.action")}
@@ -91,7 +94,7 @@ export function SharePreview({ session, localDate }: SharePreviewProps): ReactEl
           isBusy={sharing.isRunning}
           onPress={sharing.run}
         />
-      </ScreenFooter>
+      </SplitFooter>
     </ScreenFrame>
   );
 }

@@ -5,8 +5,8 @@ import { Platform, View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Icon } from "@/components/icon";
 import { Touchable } from "@/components/touchable";
-import { CONTENT_WIDTHS, useLayout } from "@/design-system/layout";
-import { colors, SCREEN_PADDING } from "@/design-system/tokens";
+import { useLayout } from "@/design-system/layout";
+import { colors } from "@/design-system/tokens";
 import { useTranslator } from "@/i18n/use-translator";
 
 const TABS = [
@@ -23,19 +23,20 @@ const ROLES =
     : ({ bar: "tablist", tab: "tab" } as const);
 
 const MIN_BOTTOM_MARGIN = 12;
+/** The bar is this much wider than the content on each side. */
+const OVERHANG = 10;
 
 /** A pill that overlaps the content by half its height. With large text its labels take two rows. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslator();
-  const { isLargeText, isCompact, isTablet } = useLayout();
+  const { contentWidth, isLargeText, isTablet } = useLayout();
   return (
     <View
       accessibilityRole={ROLES.bar}
       collapsable={false}
-      className="-mt-8  flex-row flex-wrap self-center rounded-[32px] border border-surfaceSelected bg-surfaceRaised p-1"
+      className="-mt-8 flex-row flex-wrap self-center rounded-[32px] border border-surfaceSelected bg-surfaceRaised p-1"
       style={{
-        width: isCompact ? "96%" : isTablet ? "98%" : "94%",
-        maxWidth: CONTENT_WIDTHS.wide + SCREEN_PADDING,
+        width: contentWidth + 2 * OVERHANG,
         marginBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN),
       }}
     >

@@ -5,28 +5,32 @@ import type { StringKey } from "@/i18n/translator";
 import type { AppDriver, LaunchOptions } from "../support/app-driver";
 
 /** One screen in one state. */
-export interface Scene extends LaunchOptions {
+export interface ScreenState extends LaunchOptions {
   name: string;
   sample: string;
   /** Leads from the launched app to the state. */
   prepare?: (app: AppDriver) => Promise<void>;
   /** A message or element that proves the state was reached. It is scrolled into view. */
-  marker: StringKey | ((app: AppDriver) => Locator);
+  expectedElement: StringKey | ((app: AppDriver) => Locator);
   /** Adds a second screenshot, scrolled to the end. */
-  isLong?: boolean;
+  hasEndScreenshot?: boolean;
 }
 
-export async function openScene(app: AppDriver, scene: Scene): Promise<void> {
-  const { path, sample, fault, permission, prepare, marker } = scene;
-  await app.launch({ path, sample, fault, permission });
+export async function openScreenState(app: AppDriver, state: ScreenState): Promise<void> {
+  const { path, sample, fault, permission, keyboardHeight, prepare, expectedElement } = state;
+  await app.launch({ path, sample, fault, permission, keyboardHeight });
   await prepare?.(app);
-  const markerLocator = typeof marker === "string" ? app.getMessage(marker) : marker(app);
-  await expect(markerLocator).toBeVisible();
+  const expectedLocator =
+    typeof expectedElement === "string" ? app.getMessage(expectedElement) : expectedElement(app);
+  await expect(expectedLocator).toBeVisible();
   await app.waitUntilIdle();
-  await markerLocator.scrollIntoViewIfNeeded();
+  await expectedLocator.scrollIntoViewIfNeeded();
 }
 
-export const NO_MATCH_QUERY = "zzzz";
+export function searchWithoutMatch(app: AppDriver): Promise<void> {
+  return app.page.getByRole("searchbox").fill("zzzz");
+}
+
 /** The ids that dev/samples derives from its seeds. */
 export const SAMPLE_IDS = {
   draft: "90000000-0000-4000-8000-000000000000",

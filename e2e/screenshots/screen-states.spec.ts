@@ -1,5 +1,7 @@
-import { SELECTED_SCENE_GROUPS } from "../scenes";
-import { openScene, type Scene } from "../scenes/scene";
+import { packRows } from "@/components/screen/pack-rows";
+
+import { SELECTED_STATE_GROUPS } from "../screen-states";
+import { openScreenState, type ScreenState } from "../screen-states/screen-state";
 import type { AppDriver } from "../support/app-driver";
 import { LOCALES, VIEWPORTS } from "../support/devices";
 import { test } from "../support/fixtures";
@@ -7,9 +9,9 @@ import { test } from "../support/fixtures";
 import { calculateSheetGrid, type Capture, writeContactSheet } from "./contact-sheet";
 import { getOutputPath, SELECTED_LANGUAGES, SELECTED_VIEWPORT_NAMES } from "./filters";
 
-const selectedScenes = SELECTED_SCENE_GROUPS.flatMap(({ scenes }) => scenes);
-/** A run over some of the scenes keeps the sheets of the last complete run. */
-const isFiltered = process.env.SCENES !== undefined;
+const selectedStates = SELECTED_STATE_GROUPS.flatMap(({ states }) => states);
+/** A run over some of the states keeps the sheets of the last complete run. */
+const isFiltered = process.env.STATES !== undefined;
 
 for (const language of SELECTED_LANGUAGES) {
   for (const viewportName of SELECTED_VIEWPORT_NAMES) {
@@ -19,15 +21,19 @@ for (const language of SELECTED_LANGUAGES) {
     test.describe(directoryName, () => {
       test.use({ locale: LOCALES[language], viewport: VIEWPORTS[viewportName] });
 
-      for (const [sheetIndex, scenes] of splitIntoSheets(selectedScenes, columnCount * rowCount).entries()) {
+      for (const [sheetIndex, states] of packRows(
+        selectedStates,
+        columnCount * rowCount,
+        countCaptures,
+      ).entries()) {
         const sheetNumber = String(sheetIndex + 1).padStart(2, "0");
-        const sheetName = isFiltered ? `filtered-${sheetNumber}` : `${sheetNumber}-${scenes[0]?.name}`;
+        const sheetName = isFiltered ? `filtered-${sheetNumber}` : `${sheetNumber}-${states[0]?.name}`;
 
         test(sheetName, async ({ app, browser }) => {
           test.slow();
           const captures: Capture[] = [];
-          for (const scene of scenes)
-            captures.push(...(await test.step(scene.name, () => captureScene(app, scene, directoryName))));
+          for (const state of states)
+            captures.push(...(await test.step(state.name, () => captureState(app, state, directoryName))));
           await writeContactSheet(browser, {
             title: directoryName,
             captures,
@@ -41,31 +47,20 @@ for (const language of SELECTED_LANGUAGES) {
 }
 
 /** Also writes each capture at its original size, into the subdirectory `screens`. */
-async function captureScene(app: AppDriver, scene: Scene, directoryName: string): Promise<Capture[]> {
+async function captureState(app: AppDriver, state: ScreenState, directoryName: string): Promise<Capture[]> {
   async function takeCapture(caption: string): Promise<Capture> {
     return {
       caption,
       png: await app.page.screenshot({ path: getOutputPath(`${directoryName}/screens`, caption) }),
     };
   }
-  await openScene(app, scene);
-  const firstCapture = await takeCapture(scene.name);
-  if (!scene.isLong) return [firstCapture];
+  await openScreenState(app, state);
+  const firstCapture = await takeCapture(state.name);
+  if (!state.hasEndScreenshot) return [firstCapture];
   await app.scrollToEnd();
-  return [firstCapture, await takeCapture(`${scene.name}-end`)];
+  return [firstCapture, await takeCapture(`${state.name}-end`)];
 }
 
-function splitIntoSheets(scenes: Scene[], cellCount: number): Scene[][] {
-  const sheets: Scene[][] = [];
-  let freeCellCount = 0;
-  for (const scene of scenes) {
-    const captureCount = scene.isLong ? 2 : 1;
-    if (captureCount > freeCellCount) {
-      sheets.push([]);
-      freeCellCount = cellCount;
-    }
-    sheets.at(-1)?.push(scene);
-    freeCellCount -= captureCount;
-  }
-  return sheets;
+function countCaptures({ hasEndScreenshot }: ScreenState): number {
+  return hasEndScreenshot ? 2 : 1;
 }

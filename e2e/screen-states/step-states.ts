@@ -2,23 +2,28 @@ import { CARD_STEPS, DECK_BY_STEP } from "@/domain/steps";
 
 import type { AppDriver } from "../support/app-driver";
 
-import { NO_MATCH_QUERY, type Scene } from "./scene";
+import { type ScreenState, searchWithoutMatch } from "./screen-state";
 
-const SETUP_SCENES: Scene[] = [
-  { name: "mode-choice", sample: "empty", marker: "modeChoice.title" },
+const SETUP_STATES: ScreenState[] = [
+  { name: "mode-choice", sample: "empty", expectedElement: "modeChoice.title" },
   {
     name: "participants-empty",
     sample: "empty",
     prepare: (app) => app.chooseMode("collective"),
-    marker: "participants.title",
+    expectedElement: "participants.title",
   },
   {
     name: "participants-blank-name",
     sample: "collective-participants",
     prepare: (app) => app.getControl("textbox", "participants.nameLabel", { number: 2 }).clear(),
-    marker: "participants.blankName",
+    expectedElement: "participants.blankName",
   },
-  { name: "participants-fullest", sample: "full-participants", marker: "participants.title", isLong: true },
+  {
+    name: "participants-max",
+    sample: "full-participants",
+    expectedElement: "participants.title",
+    hasEndScreenshot: true,
+  },
   {
     name: "participants-remove-dialog",
     sample: "collective-2",
@@ -27,49 +32,54 @@ const SETUP_SCENES: Scene[] = [
       await app.tapFlowButton("common.back");
       await app.tapButton("participants.remove", { name: "Luca" });
     },
-    marker: "participants.removeBody",
+    expectedElement: "participants.removeBody",
   },
   {
     name: "situation-empty",
     sample: "empty",
     prepare: (app) => app.chooseMode("individual"),
-    marker: "questions.1",
+    expectedElement: "questions.1",
   },
-  { name: "situation-typical", sample: "individual-1", marker: "questions.1" },
-  { name: "situation-fullest", sample: "full-1", marker: "situation.collectiveBody" },
+  { name: "situation-typical", sample: "individual-1", expectedElement: "questions.1" },
+  { name: "situation-max", sample: "full-1", expectedElement: "situation.collectiveBody" },
   {
     name: "situation-blank-title",
     sample: "individual-1",
     prepare: (app) => app.getControl("textbox", "situation.titleLabel").clear(),
-    marker: "situation.blankTitle",
+    expectedElement: "situation.blankTitle",
   },
   {
     name: "situation-write-error",
     sample: "individual-1",
     fault: "failing-writes",
     prepare: (app) => app.getControl("textbox", "situation.descriptionLabel").clear(),
-    marker: "storage.writeFailed",
+    expectedElement: "storage.writeFailed",
   },
 ];
 
-const CARD_STEP_SCENES: Scene[] = [
+const CARD_STEP_STATES: ScreenState[] = [
   {
     name: "step-2-empty",
     sample: "individual-1",
     prepare: (app) => app.tapFlowButton("session.forward.next"),
-    marker: "questions.2",
+    expectedElement: "questions.2",
   },
-  ...CARD_STEPS.map((step): Scene => ({
+  ...CARD_STEPS.map((step): ScreenState => ({
     name: `step-${step}-${DECK_BY_STEP[step]}`,
     sample: `individual-${step}`,
-    marker: `questions.${step}`,
-    isLong: step === 2,
+    expectedElement: `questions.${step}`,
+    hasEndScreenshot: step === 2,
   })),
-  { name: "step-3-collective", sample: "collective-3", marker: "questions.3" },
-  { name: "step-4-fullest", sample: "full-4", marker: "questions.4" },
-  { name: "step-7-fullest", sample: "full-7", marker: "questions.7" },
-  { name: "step-skipped", sample: "skipped-5", marker: "questions.5" },
-  { name: "step-limit", sample: "full-2", prepare: tapUnselectedCard, marker: "session.notices.limit" },
+  { name: "step-3-collective", sample: "collective-3", expectedElement: "questions.3" },
+  { name: "step-4-max", sample: "full-4", expectedElement: "questions.4" },
+  { name: "step-7-max", sample: "full-7", expectedElement: "questions.7" },
+  { name: "step-skipped", sample: "skipped-5", expectedElement: "questions.5" },
+  {
+    name: "step-limit",
+    sample: "full-2",
+    prepare: tapUnselectedCard,
+    expectedElement: "session.notices.limit",
+  },
   {
     name: "step-urgent-care",
     sample: "individual-2",
@@ -78,19 +88,19 @@ const CARD_STEP_SCENES: Scene[] = [
       await app.page.getByTestId("body-region-chest").tap();
       await tapUnselectedCard(app);
     },
-    marker: "session.notices.urgentCare",
+    expectedElement: "session.notices.urgentCare",
   },
   {
     name: "step-no-match",
     sample: "individual-2",
-    prepare: (app) => app.page.getByRole("searchbox").fill(NO_MATCH_QUERY),
-    marker: "cards.noMatchBody",
+    prepare: searchWithoutMatch,
+    expectedElement: "cards.noMatchBody",
   },
   {
     name: "step-empty-pinned",
     sample: "individual-4",
     prepare: showPinnedCards,
-    marker: "cards.emptyPinned",
+    expectedElement: "cards.emptyPinned",
   },
   {
     name: "step-remove-note-dialog",
@@ -100,59 +110,55 @@ const CARD_STEP_SCENES: Scene[] = [
         .getByRole("button", { name: app.t("session.removeSelection", { card: "" }) })
         .first()
         .tap(),
-    marker: "session.removeTextTitle",
+    expectedElement: "session.removeTextTitle",
   },
   {
-    name: "step-hand-back-dialog",
+    name: "step-exit-dialog",
     sample: "collective-2",
     prepare: (app) => app.tapButton("common.close"),
-    marker: "session.exitTitle",
+    expectedElement: "session.exitTitle",
   },
 ];
 
-const TEXT_ENTRY_SCENES: Scene[] = [
+const TEXT_ENTRY_STATES: ScreenState[] = [
   {
     name: "notes-typical",
     sample: "individual-4",
     prepare: (app) => app.tapButton("session.notes"),
-    marker: "session.notesBody",
+    expectedElement: "session.notesBody",
   },
   {
-    name: "notes-fullest",
+    name: "notes-max",
     sample: "full-4",
     prepare: (app) => app.tapButton("session.notes"),
-    marker: "session.collectiveNotesBody",
+    expectedElement: "session.collectiveNotesBody",
   },
   {
     name: "custom-phrase-empty",
     sample: "individual-7",
     prepare: (app) => app.tapButton("session.writePhrase"),
-    marker: "session.phraseBody",
+    expectedElement: "session.phraseBody",
   },
   {
-    name: "custom-phrase-fullest",
+    name: "custom-phrase-max",
     sample: "full-7",
     prepare: (app) => app.tapButton("session.editPhrase"),
-    marker: "session.phraseBody",
-    isLong: true,
+    expectedElement: "session.phraseBody",
+    hasEndScreenshot: true,
   },
 ];
 
-export const STEP_SCENES: Scene[] = [...SETUP_SCENES, ...CARD_STEP_SCENES, ...TEXT_ENTRY_SCENES].map(
-  (scene) => ({ ...scene, path: "/session" }),
+export const STEP_STATES: ScreenState[] = [...SETUP_STATES, ...CARD_STEP_STATES, ...TEXT_ENTRY_STATES].map(
+  (state) => ({ ...state, path: "/session" }),
 );
 
-/** Taps the unselected card nearest the top left. The grid recycles tiles, so their DOM order is arbitrary. */
 async function tapUnselectedCard(app: AppDriver): Promise<void> {
   await app.waitUntilIdle();
-  const cards = app.getCards().and(app.page.getByRole("checkbox", { checked: false }));
-  const cardIndex = await cards.evaluateAll((tiles) => {
-    const positions = tiles
-      .map((tile) => tile.getBoundingClientRect())
-      .map(({ top, left }) => top * innerWidth + left);
-    return positions.indexOf(Math.min(...positions));
-  });
-  await cards.nth(cardIndex).tap();
+  await app
+    .getCards()
+    .and(app.page.getByRole("checkbox", { checked: false }))
+    .first()
+    .tap();
 }
 
 async function showPinnedCards(app: AppDriver): Promise<void> {

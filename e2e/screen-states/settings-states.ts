@@ -1,99 +1,107 @@
 import type { AppDriver } from "../support/app-driver";
 import { createExportFile } from "../support/export-file";
 
-import type { Scene } from "./scene";
+import type { ScreenState } from "./screen-state";
 
 /** More than two write batches. */
 const LONG_RESTORE_SESSION_COUNT = 120;
 
-const PANEL_SCENES: Scene[] = [
-  { name: "settings", sample: "typical", marker: "settings.language", isLong: true },
+const PANEL_STATES: ScreenState[] = [
+  { name: "settings", sample: "typical", expectedElement: "settings.language", hasEndScreenshot: true },
   {
     name: "settings-time-control",
     sample: "typical",
     async prepare(app) {
       await enableReminders(app);
-      await app.getRow(app.t("reminders.time")).tap();
+      // A wide screen starts with the control open.
+      const timeRow = app.getRow(app.t("reminders.time"));
+      if ((await timeRow.getAttribute("aria-expanded")) === "false") await timeRow.tap();
     },
-    marker: (app) => app.getButton("reminders.earlierHour"),
+    expectedElement: (app) => app.getButton("reminders.earlierHour"),
   },
   {
     name: "settings-permission-denied",
     sample: "typical",
     permission: "denied",
     prepare: enableReminders,
-    marker: "reminders.openSettings",
+    expectedElement: "reminders.openSettings",
   },
   {
     name: "settings-schedule-error",
     sample: "typical",
     fault: "failing-schedule",
     prepare: enableReminders,
-    marker: "reminders.problems.scheduleFailed",
+    expectedElement: "reminders.problems.scheduleFailed",
   },
   {
     name: "settings-exporting",
     sample: "typical",
     fault: "pending-history",
     prepare: exportData,
-    marker: "export.body",
+    expectedElement: "export.body",
   },
   {
     name: "settings-export-error",
     sample: "typical",
     fault: "failing-share",
     prepare: exportData,
-    marker: "export.failed",
+    expectedElement: "export.failed",
   },
   {
     name: "settings-export-incomplete",
     sample: "unreadable",
     prepare: exportData,
-    marker: (app) => app.getMessage("export.missingSessions", { count: 1 }),
+    expectedElement: (app) => app.getMessage("export.missingSessions", { count: 1 }),
   },
 ];
 
-const RESTORE_SCENES: Scene[] = [
-  { name: "restore", sample: "empty", marker: "restore.body" },
+const RESTORE_STATES: ScreenState[] = [
+  { name: "restore", sample: "empty", expectedElement: "restore.body" },
   {
     name: "restore-checking",
     sample: "typical",
     fault: "pending-history",
     prepare: chooseExportFile,
-    marker: "restore.checking",
+    expectedElement: "restore.checking",
   },
   {
     name: "restore-rejected",
     sample: "empty",
     prepare: (app) => app.chooseRestoreFile(createExportFile(1).replace("individual", "unknown")),
-    marker: "restore.unchanged",
+    expectedElement: "restore.unchanged",
   },
-  { name: "restore-preview", sample: "empty", prepare: chooseExportFile, marker: "restore.previewTitle" },
+  {
+    name: "restore-preview",
+    sample: "empty",
+    prepare: chooseExportFile,
+    expectedElement: "restore.previewTitle",
+  },
   {
     name: "restore-nothing-new",
     sample: "empty",
     prepare: (app) => app.chooseRestoreFile(JSON.stringify({ ...JSON.parse(createExportFile(0)), pins: [] })),
-    marker: "restore.nothingNew",
+    expectedElement: "restore.nothingNew",
   },
   {
     name: "restore-progress",
     sample: "empty",
     fault: "pending-restore",
     prepare: restoreExportFile,
-    marker: (app) => app.getMessage("restore.progress", { number: 50, total: LONG_RESTORE_SESSION_COUNT }),
+    expectedElement: (app) =>
+      app.getMessage("restore.progress", { number: 50, total: LONG_RESTORE_SESSION_COUNT }),
   },
   {
     name: "restore-interrupted",
     sample: "empty",
     fault: "failing-writes",
     prepare: restoreExportFile,
-    marker: "restore.writeFailed",
+    expectedElement: "restore.writeFailed",
   },
-  { name: "restore-done", sample: "empty", prepare: restoreExportFile, marker: "restore.doneBody" },
+  { name: "restore-done", sample: "empty", prepare: restoreExportFile, expectedElement: "restore.doneBody" },
 ];
 
-const DELETION_SCENES: Scene[] = [
-  { name: "delete-all", sample: "typical", marker: "deleteAll.body" },
+const DELETION_STATES: ScreenState[] = [
+  { name: "delete-all", sample: "typical", expectedElement: "deleteAll.body" },
   {
     name: "delete-all-error",
     sample: "typical",
@@ -102,14 +110,14 @@ const DELETION_SCENES: Scene[] = [
       await app.page.getByRole("textbox").fill(app.t("deleteAll.word"));
       await app.tapButton("deleteAll.action");
     },
-    marker: "deleteAll.failed",
+    expectedElement: "deleteAll.failed",
   },
 ];
 
-export const SETTINGS_SCENES: Scene[] = [
-  ...PANEL_SCENES.map((scene) => ({ ...scene, path: "/settings" })),
-  ...RESTORE_SCENES.map((scene) => ({ ...scene, path: "/restore" })),
-  ...DELETION_SCENES.map((scene) => ({ ...scene, path: "/delete-data" })),
+export const SETTINGS_STATES: ScreenState[] = [
+  ...PANEL_STATES.map((state) => ({ ...state, path: "/settings" })),
+  ...RESTORE_STATES.map((state) => ({ ...state, path: "/restore" })),
+  ...DELETION_STATES.map((state) => ({ ...state, path: "/delete-data" })),
 ];
 
 function enableReminders(app: AppDriver): Promise<void> {

@@ -1,48 +1,59 @@
 import type { AppDriver } from "../support/app-driver";
 
-import { SAMPLE_IDS, type Scene } from "./scene";
+import { SAMPLE_IDS, type ScreenState } from "./screen-state";
 
 const SAVED_BOARD_PATH = `/board/${SAMPLE_IDS.individual}`;
 const SAVED_SHARE_PATH = `/share/${SAMPLE_IDS.individual}`;
 const DRAFT_SHARE_PATH = `/share/${SAMPLE_IDS.draft}`;
 
-export const BOARD_SCENES: Scene[] = [
+export const BOARD_STATES: ScreenState[] = [
   {
     name: "board-individual",
     sample: "individual-board",
     path: "/session",
-    marker: (app) => app.getButton("share.title"),
-    isLong: true,
+    expectedElement: (app) => app.getButton("share.title"),
+    hasEndScreenshot: true,
   },
   {
     name: "board-collective",
     sample: "collective-board",
     path: "/session",
-    marker: "board.sharedTitle",
-    isLong: true,
+    expectedElement: "board.sharedTitle",
+    hasEndScreenshot: true,
   },
   {
-    name: "board-fullest",
+    name: "board-max",
     sample: "full-board",
     path: "/session",
-    marker: "board.sharedTitle",
-    isLong: true,
+    expectedElement: "board.sharedTitle",
+    hasEndScreenshot: true,
   },
   {
-    name: "board-fullest-notes",
+    name: "board-max-notes",
     sample: "full-board",
     path: "/session",
-    marker: (app) => app.page.getByTestId("phase-3").getByText("Ana").first(),
+    expectedElement: (app) => app.page.getByTestId("phase-3").getByText("Ana").first(),
   },
-  { name: "board-skipped", sample: "skipped-board", path: "/session", marker: "board.nothingShared" },
-  { name: "board-unknown-card", sample: "unknown-board", path: "/session", marker: "board.missingCard" },
+  {
+    name: "board-skipped",
+    sample: "skipped-board",
+    path: "/session",
+    expectedElement: "board.nothingShared",
+  },
+  {
+    name: "board-unknown-card",
+    sample: "unknown-board",
+    path: "/session",
+    expectedElement: "board.missingCard",
+  },
   {
     name: "board-saving",
     sample: "individual-board",
     path: "/session",
     fault: "pending-save",
     prepare: saveBoard,
-    marker: (app) => app.getButton("board.save").and(app.page.getByRole("button", { disabled: true })),
+    expectedElement: (app) =>
+      app.getButton("board.save").and(app.page.getByRole("button", { disabled: true })),
   },
   {
     name: "board-save-error",
@@ -50,43 +61,43 @@ export const BOARD_SCENES: Scene[] = [
     path: "/session",
     fault: "failing-writes",
     prepare: saveBoard,
-    marker: "board.saveFailed",
+    expectedElement: "board.saveFailed",
   },
   {
     name: "confirmation-individual",
     sample: "individual-board",
     path: "/session",
     prepare: saveBoard,
-    marker: "saved.title",
+    expectedElement: "saved.title",
   },
   {
     name: "confirmation-collective",
     sample: "collective-board",
     path: "/session",
     prepare: saveBoard,
-    marker: "saved.collectiveTitle",
+    expectedElement: "saved.collectiveTitle",
   },
   {
-    name: "confirmation-fullest",
+    name: "confirmation-max",
     sample: "full-board",
     path: "/session",
     prepare: saveBoard,
-    marker: "saved.collectiveTitle",
-    isLong: true,
+    expectedElement: "saved.collectiveTitle",
+    hasEndScreenshot: true,
   },
   {
     name: "saved-board-couple",
     sample: "typical",
     path: `/board/${SAMPLE_IDS.collective}`,
-    marker: "board.sharedTitle",
-    isLong: true,
+    expectedElement: "board.sharedTitle",
+    hasEndScreenshot: true,
   },
   {
     name: "saved-board-delete-dialog",
     sample: "typical",
     path: SAVED_BOARD_PATH,
     prepare: openDeleteDialog,
-    marker: "board.deleteTitle",
+    expectedElement: "board.deleteTitle",
   },
   {
     name: "saved-board-delete-error",
@@ -97,32 +108,42 @@ export const BOARD_SCENES: Scene[] = [
       await openDeleteDialog(app);
       await app.tapDialogButton("common.delete");
     },
-    marker: "board.deleteFailed",
+    expectedElement: "board.deleteFailed",
   },
   {
     name: "saved-board-loading",
     sample: "typical",
     path: "/board/unknown",
     fault: "pending-history",
-    marker: "history.loading",
+    expectedElement: "history.loading",
   },
-  { name: "saved-board-not-found", sample: "empty", path: "/board/unknown", marker: "board.notFoundTitle" },
-  { name: "share-individual", sample: "typical", path: SAVED_SHARE_PATH, marker: "share.includeNotes" },
+  {
+    name: "saved-board-not-found",
+    sample: "empty",
+    path: "/board/unknown",
+    expectedElement: "board.notFoundTitle",
+  },
+  {
+    name: "share-individual",
+    sample: "typical",
+    path: SAVED_SHARE_PATH,
+    expectedElement: "share.includeNotes",
+  },
   {
     name: "share-with-notes",
     sample: "typical",
     path: SAVED_SHARE_PATH,
     prepare: (app) => app.getControl("switch", "share.includeNotes").tap(),
-    marker: "share.includeNotes",
+    expectedElement: "share.includeNotes",
   },
-  { name: "share-fullest", sample: "full-board", path: DRAFT_SHARE_PATH, marker: "share.everyone" },
+  { name: "share-max", sample: "full-board", path: DRAFT_SHARE_PATH, expectedElement: "share.everyone" },
   {
     name: "share-error",
     sample: "typical",
     path: SAVED_SHARE_PATH,
     fault: "failing-share",
     prepare: (app) => app.tapButton("share.action"),
-    marker: "share.failed",
+    expectedElement: "share.failed",
   },
 ];
 
