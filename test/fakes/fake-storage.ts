@@ -21,7 +21,7 @@ export interface FakeStorage extends KeyValueStorage {
   failAppliedWrites(predicate?: KeyPredicate): void;
   failListKeys(): void;
   clearFailures(): void;
-  /** Keeps matching reads pending until the returned function is called. */
+  /** Keeps matching reads pending until the returned function is called. Each resolves to the value at its start. */
   blockReads(predicate?: KeyPredicate): () => void;
   /** Keeps matching writes pending and unapplied until the returned function is called. */
   blockWrites(predicate?: KeyPredicate): () => void;
@@ -52,8 +52,9 @@ export function createFakeStorage(initialEntries: Iterable<[string, string]> = [
 
   async function readValues(keys: string[]): Promise<(string | null)[]> {
     readKeys.push(...keys);
+    const values = keys.map(getValue);
     await readBarrier.waitForRelease(keys);
-    return keys.map(getValue);
+    return values;
   }
 
   async function applyWrites(batch: StorageWrite[]): Promise<void> {

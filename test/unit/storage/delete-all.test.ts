@@ -1,6 +1,7 @@
 import { encodeDocument } from "@/storage/documents";
 import { isSessionKey } from "@/storage/keys";
 import { shareExport } from "@/store/export-actions";
+import { applyRestorePlan, planRestore } from "@/store/restore-actions";
 import { deleteAllData, retryAllReads } from "@/store/storage-actions";
 
 import { createFakeServices, type FakeServices } from "../../fakes/create-fake-services";
@@ -12,7 +13,7 @@ import {
   flushPromises,
   getUserData,
   launchStores,
-  restoreText,
+  parseText,
   type TestStores,
   waitForWrites,
 } from "../support/stores";
@@ -84,14 +85,9 @@ describe("only the language is left", () => {
   });
 
   test("when a batch of history arrives after the deletion", async () => {
-    const { storage } = stores.services;
-    const storedTexts = new Map(storage.entries);
-    const releaseReads = storage.blockReads(isSessionKey);
-    jest.spyOn(storage, "getMany").mockImplementationOnce(async (keys) => {
-      await storage.get(keys[0]!);
-      return keys.map((key) => storedTexts.get(key)!);
-    });
+    const releaseReads = stores.services.storage.blockReads(isSessionKey);
     const loading = stores.history.loadRemaining();
+    await flushPromises();
     await deleteAllData(stores);
     releaseReads();
     await loading;
@@ -102,12 +98,12 @@ describe("only the language is left", () => {
     const text = await exportText(
       await launchStores(createFakeServices(buildDailySessions(110).map(createSessionEntry))),
     );
+    const plan = await planRestore(stores, await parseText(text));
     let deletion: Promise<void> | undefined;
-    stores.services.storage.blockWrites(() => {
+    const startDeletionAfterFirstBatch = () => {
       deletion ??= deleteAllData(stores);
-      return false;
-    });
-    await restoreText(stores, text);
+    };
+    await applyRestorePlan(stores, plan, startDeletionAfterFirstBatch);
     await deletion;
     await expectOnlyLanguageLeft(stores);
   });
@@ -142,7 +138,7 @@ describe.each<[string, (services: FakeServices) => unknown]>([
     expect(stores.preferences.getState().value.disclaimerAcknowledged).toBe(true);
   });
 
-  test("a second run finishes the deletion", async () => {
+  test("a second run deletes the remaining data", async () => {
     stores.services.storage.clearFailures();
     stores.services.notifier.shouldFailCancel = false;
     stores.services.fileSharer.shouldFailPurge = false;

@@ -146,17 +146,21 @@ describe("Save", () => {
 });
 
 describe("a draft left behind by Save", () => {
+  const draft = buildDraft("board");
   let stores: TestStores;
 
   beforeEach(async () => {
-    stores = await launchWithDraft(buildDraft("board"));
+    stores = await launchWithDraft(draft);
     stores.services.storage.failWrites(isDraftKey);
     await stores.draft.save();
     stores.services.storage.clearFailures();
   });
 
   test("is dropped at the next launch", async () => {
-    expect(getUserData(await restartStores(stores))).toMatchObject({ sessions: [{}], draft: null });
+    expect(getUserData(await restartStores(stores))).toMatchObject({
+      sessions: [{ id: draft.id }],
+      draft: null,
+    });
   });
 
   test("is kept if its session cannot be read", async () => {
@@ -208,6 +212,17 @@ describe("history", () => {
     releaseReads();
     await loading;
     expect(getUserData(stores).sessions).toEqual(sessions.filter((_, index) => index !== 10));
+  });
+
+  test("a session written during loading is not replaced by the value read before", async () => {
+    const stores = await launchWithUnreadHistory();
+    const releaseReads = stores.services.storage.blockReads(isSessionKey);
+    const loading = stores.history.loadRemaining();
+    await flushPromises();
+    await stores.history.addSessions([{ ...sessions[10]!, title: "Restored" }]);
+    releaseReads();
+    await loading;
+    expect(getUserData(stores).sessions[10]?.title).toBe("Restored");
   });
 
   test("deleting a session keeps its pins", async () => {
