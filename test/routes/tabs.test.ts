@@ -34,9 +34,13 @@ async function openProgress(data: Parameters<typeof openRoute>[1] = { sessions: 
 }
 
 describe("Home", () => {
-  test("it shows the completed count, without the draft, and the last three sessions", async () => {
+  test("the completed count leaves out the draft", async () => {
     await openRoute("/", { sessions: SESSIONS, draft: buildDraft("board") });
     expect(screen.getByText("4")).toBeOnTheScreen();
+  });
+
+  test("it lists the last three sessions", async () => {
+    await openRoute("/", { sessions: SESSIONS });
     expect(getSessionTitles()).toEqual(["Today", "Yesterday", "Sunday"]);
   });
 
@@ -73,8 +77,6 @@ describe("Home", () => {
 });
 
 describe("History", () => {
-  beforeEach(() => {});
-
   test("sessions are newest first under their month, with date and mode", async () => {
     await openRoute("/history", { sessions: SESSIONS, draft: buildDraft("board") });
     expect(getAccessibleNames(/heading|button/, /20\d\d$| · /)).toEqual([

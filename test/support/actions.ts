@@ -2,10 +2,12 @@ import { act, fireEvent, screen, within } from "expo-router/testing-library";
 import { AppState, DeviceEventEmitter, Modal, Platform } from "react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
+import { DOUBLE_TAP_INTERVAL_MS } from "@/design-system/motion";
+
 import { advanceTime } from "./launch-app";
 import { getButton, type Name } from "./queries";
 
-const DOUBLE_TAP_GAP_MS = 100;
+const DOUBLE_TAP_GAP_MS = DOUBLE_TAP_INTERVAL_MS / 4;
 
 export async function pressControl(role: string, name: Name) {
   fireEvent.press(screen.getByRole(role, { name }));
@@ -51,12 +53,6 @@ export async function runAccessibilityAction(role: string, name: Name, actionLab
 
 export async function pressHardwareBack() {
   act(() => DeviceEventEmitter.emit("hardwareBackPress"));
-  await advanceTime();
-}
-
-export async function showKeyboard() {
-  const endCoordinates = { screenX: 0, screenY: 300, width: 390, height: 300 };
-  act(() => DeviceEventEmitter.emit("keyboardDidShow", { endCoordinates }));
   await advanceTime();
 }
 

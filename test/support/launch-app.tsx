@@ -1,7 +1,8 @@
 import { act, renderRouter, screen } from "expo-router/testing-library";
 import { Dimensions } from "react-native";
 
-import { PHASE_DELAY_MS } from "@/design-system/motion";
+import { DOUBLE_TAP_INTERVAL_MS, PHASE_DELAY_MS } from "@/design-system/motion";
+import { STEPS } from "@/domain/steps";
 import { StoresProvider } from "@/store/stores-provider";
 
 import type { FakeServices } from "../fakes/create-fake-services";
@@ -16,10 +17,17 @@ import {
 } from "./sessions";
 import { createServices, type StoredData } from "./stored-data";
 
-/** Longer than the double-tap interval, the board's reveal and the delay before history loads. */
-const SETTLE_DURATION_MS = 8 * PHASE_DELAY_MS;
+/** Each board phase starts the timer of the next one when it renders, so a slice reveals at most one. */
+const TIME_SLICE_MS = PHASE_DELAY_MS;
+const REVEAL_DURATION_MS = STEPS.length * PHASE_DELAY_MS;
+/**
+ * One slice renders the result of an action, and the rest covers the longest delay that starts then.
+ * The delays before history loads and before a heading takes the focus are shorter.
+ */
+const SETTLE_DURATION_MS = TIME_SLICE_MS + Math.max(DOUBLE_TAP_INTERVAL_MS, REVEAL_DURATION_MS);
 
 export const PHONE = { width: 390, height: 844, fontScale: 1 };
+export const SMALL_PHONE = { width: 320, height: 568, fontScale: 1 };
 export const TABLET = { width: 1180, height: 820, fontScale: 1 };
 
 /** Renders the real routes on `services` and waits for the screen of `url`. */
@@ -46,6 +54,13 @@ export function openRoute(url: string, data?: StoredData, window = PHONE) {
   return launchApp(createServices(data), { url, window });
 }
 
+/** Launches on `data`, with the stored value of `key` replaced by truncated JSON. */
+export function openRouteWithUnreadableKey(url: string, data: StoredData, key: string) {
+  const services = createServices(data);
+  services.storage.entries.set(key, '{"schemaVersion":1,"val');
+  return launchApp(services, { url });
+}
+
 export function openDraft(position: DraftPosition, options?: DraftOptions, window = PHONE) {
   return openRoute("/session", { draft: buildDraft(position, options) }, window);
 }
@@ -58,7 +73,7 @@ export function openSession(route: "board" | "share", options?: SessionOptions, 
 
 /** Runs the timers and promises of `durationMs`, rendering in between so that chained timers run too. */
 export async function advanceTime(durationMs = SETTLE_DURATION_MS) {
-  const sliceCount = Math.max(1, Math.ceil(durationMs / PHASE_DELAY_MS));
+  const sliceCount = Math.max(1, Math.ceil(durationMs / TIME_SLICE_MS));
   for (let sliceIndex = 0; sliceIndex < sliceCount; sliceIndex += 1) {
     await act(() => jest.advanceTimersByTimeAsync(durationMs / sliceCount));
   }

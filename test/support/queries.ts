@@ -40,14 +40,9 @@ export function getAccessibleNames(role: Name, name?: Name): string[] {
     .map(({ props }) => props["aria-label"] ?? props.accessibilityLabel ?? props.children);
 }
 
-/**
- * Returns the labels of the mounted card tiles, whose names are "<label>. <description>".
- * They are sorted, because the list recycles cells and their tree order is arbitrary.
- */
+/** Returns the labels of the mounted card tiles, whose names are "<label>. <description>". */
 export function getTileLabels(role = "checkbox") {
-  return getAccessibleNames(role, /\. .+\.$/)
-    .map((name) => name.split(". ")[0])
-    .sort();
+  return getAccessibleNames(role, /\. .+\.$/).map((name) => name.split(". ")[0]);
 }
 
 export function getSelectionBarLabels() {

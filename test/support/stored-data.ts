@@ -14,13 +14,22 @@ export interface StoredData {
   pinnedCardIds?: string[];
   reminders?: Partial<ReminderSettings>;
   language?: Language;
+  /** Defaults to `true`. */
+  disclaimerAcknowledged?: boolean;
 }
 
-/** Returns fake services whose storage holds `data`, with the disclaimer acknowledged. */
+/** Returns fake services whose storage holds `data`. */
 export function createServices(data: StoredData = {}): FakeServices {
-  const { sessions = [], draft, pinnedCardIds, reminders, language = null } = data;
+  const {
+    sessions = [],
+    draft,
+    pinnedCardIds,
+    reminders,
+    language = null,
+    disclaimerAcknowledged = true,
+  } = data;
   const documents = {
-    [DOCUMENT_KEYS.preferences]: { language, disclaimerAcknowledged: true },
+    [DOCUMENT_KEYS.preferences]: { language, disclaimerAcknowledged },
     [DOCUMENT_KEYS.draft]: draft,
     [DOCUMENT_KEYS.pins]: pinnedCardIds?.map((cardId) => ({ cardId, pinnedAt: `${TODAY}T00:00:00.000Z` })),
     [DOCUMENT_KEYS.reminders]: reminders && { ...DEFAULT_REMINDER_SETTINGS, ...reminders },
