@@ -82,9 +82,9 @@ test.describe("leaving the flow", () => {
   });
 });
 
-test("Try again on the recovery screen reopens the app with its draft", async ({ app }) => {
+test("Retry on the recovery screen reopens the app with its draft", async ({ app }) => {
   await app.launch({ sample: "individual-4", fault: "launch-exception" });
-  await app.tapButton("recovery.action");
+  await app.tapButton("common.retry");
   await app.tapButton("common.continue");
   await expectStep(app, 4);
 });
