@@ -22,7 +22,7 @@ const config: ExpoConfig = {
   primaryColor: colors.primary,
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    buildNumber: "1",
+    buildNumber: "2",
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     // Applies to iPhones; iPads get every orientation. The top-level `orientation` is unset because
@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
-    versionCode: 1,
+    versionCode: 2,
     allowBackup: false,
     blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     adaptiveIcon: {

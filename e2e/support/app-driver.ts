@@ -38,7 +38,9 @@ export class AppDriver {
 
   async launch({ path = "/", ...parameters }: LaunchOptions = {}): Promise<void> {
     const entries = Object.entries({ ...parameters, language: this.language });
-    const query = new URLSearchParams(entries.filter(([, value]) => value !== undefined));
+    const query = new URLSearchParams(
+      entries.filter(([, value]) => value !== undefined).map(([name, value]) => [name, String(value)]),
+    );
     await this.page.goto(`${path}?${query}`);
     await expect(this.page.getByRole("button").first()).toBeVisible();
   }
