@@ -32,8 +32,8 @@ export default function DisclaimerScreen(): ReactElement {
         }
       >
         <ReadProblemNotice />
-        <CarePanel />
         <LanguagePicker />
+        <CarePanel />
       </SplitBody>
       <SplitFooter>
         <Button

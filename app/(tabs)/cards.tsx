@@ -30,17 +30,19 @@ export default function CardsScreen(): ReactElement {
       ? ALL_CARDS.filter(({ id }) => pinnedCardIds.has(id))
       : DECK_CONTENTS[filter].cards;
   }, [isSearching, query, language, filter, pinnedCardIds]);
+  const showsDeck = isSearching || filter === "pinned";
   const renderCard = useCallback(
     (card: Card) => (
       <CardTile
         card={card}
         role="button"
+        showsDeck={showsDeck}
         isPinned={pinnedCardIds.has(card.id)}
         onPress={openCard}
         onPinChange={setPinned}
       />
     ),
-    [pinnedCardIds, setPinned],
+    [pinnedCardIds, setPinned, showsDeck],
   );
   const options: Option<Filter>[] = [
     ...DECKS.map((deck) => ({ value: deck, label: t(`decks.${deck}`), hue: getHue(deck) })),

@@ -23,26 +23,30 @@ export default function HomeScreen(): ReactElement {
   const hasDraft = useHasDraft();
   const hasSessions = useHistory(({ sessionKeys }) => sessionKeys.length > 0);
   const isEmpty = !hasDraft && !hasSessions;
-  const hasTwoColumns = isWide && hasSessions;
+  const orb = <Orb size={ORB_DIAMETERS[sizeClass]} />;
+  const invitation = (
+    <>
+      {orb}
+      <ScreenTitle title={t(hasDraft ? "home.draftTitle" : "home.title")} isCentered />
+      <DraftBanner />
+      <StartButton label={t("home.start")} />
+    </>
+  );
+  const hasTwoColumns = isWide && (hasSessions || isEmpty);
+  const columnClass = hasTwoColumns ? "flex-1 gap-4" : "gap-4";
   return (
     <ScreenFrame>
-      <ScreenBody header={<BrandHeader />} width={hasTwoColumns ? "wide" : "narrow"} isCentered={isTablet}>
+      <ScreenBody header={<BrandHeader />} width={hasTwoColumns ? "split" : "narrow"} isCentered={isTablet}>
         <ReadProblemNotice />
-        <View className={hasTwoColumns ? "flex-row items-center gap-16 px-10" : "gap-4"}>
-          <View className={hasTwoColumns ? "flex-1 gap-4" : "gap-4"}>
-            <Orb size={ORB_DIAMETERS[sizeClass]} />
-            {isEmpty ? (
+        <View className={hasTwoColumns ? "flex-row items-center gap-12" : "gap-4"}>
+          <View className={columnClass}>{isEmpty ? orb : invitation}</View>
+          {isEmpty && (
+            <View className={columnClass}>
               <Welcome />
-            ) : (
-              <>
-                <ScreenTitle title={t(hasDraft ? "home.draftTitle" : "home.title")} isCentered />
-                <DraftBanner />
-                <StartButton label={t("home.start")} />
-              </>
-            )}
-          </View>
+            </View>
+          )}
           {hasSessions && (
-            <View className={hasTwoColumns ? "flex-1" : ""}>
+            <View className={columnClass}>
               <PracticeSummary />
             </View>
           )}

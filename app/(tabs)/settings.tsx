@@ -32,6 +32,7 @@ export default function SettingsScreen(): ReactElement {
           <View className={columnClass}>
             <SectionLabel label={t("settings.language")} />
             <LanguagePicker />
+            <SectionLabel label={t("settings.practice")} />
             <RemindersPanel />
           </View>
           <View className={columnClass}>

@@ -115,7 +115,7 @@ export const BOARD_STATES: ScreenState[] = [
     sample: "typical",
     path: "/board/unknown",
     fault: "pending-history",
-    expectedElement: "history.loading",
+    expectedElement: "board.loading",
   },
   {
     name: "saved-board-not-found",

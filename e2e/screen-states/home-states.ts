@@ -28,7 +28,7 @@ export const HOME_STATES: ScreenState[] = [
     name: "home-discard-unreadable-dialog",
     sample: "typical",
     fault: "failing-draft-read",
-    prepare: (app) => app.tapButton("common.discard"),
+    prepare: (app) => app.tapButton("storage.discardAction"),
     expectedElement: "storage.discardTitle",
   },
   {

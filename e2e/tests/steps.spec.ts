@@ -45,3 +45,11 @@ test("Next person moves the turn bar to the second participant", async ({ app })
   await app.tapFlowButton("session.forward.nextPerson");
   await expect(app.getMessage("session.turn", { name: "Luca" })).toBeVisible();
 });
+
+test("Next person returns the grid to its top", async ({ app }) => {
+  await app.launch({ sample: "collective-2", path: "/session" });
+  await app.scrollToEnd();
+  await expect(app.getMessage("questions.2")).not.toBeInViewport();
+  await app.tapFlowButton("session.forward.nextPerson");
+  await expect(app.getMessage("questions.2")).toBeInViewport();
+});

@@ -11,27 +11,41 @@ export const FIGURE_ASPECT_RATIO = 100 / 220;
 const HALF_BODY_PATH =
   "M49.5 28H55C55 36 56 39 60 40.5C66 42.5 72 43 75 49C78 56 79 68 81 78C83 88 86 100 88 110C90 114 92 120 90 125C88 128 84 126 83 121C82 117 82 113 81 111C78 102 74 92 72 82C71 76 70 70 68.5 65C67.5 74 66 82 66 90C66 98 70 106 70 118C70 132 67 146 66 158C66 168 67 174 65 186C64 194 62 200 62 205C63 209 67 212 66 215C63 217 56 217 55 214C54 208 55 203 55 198C54 186 53 176 54 164C54 150 52 136 50.8 124L49.5 123Z";
 
-type HighlightCircle = [x: number, y: number, radius: number];
+type FigureCircle = [x: number, y: number, radius: number];
 
-/** Where each group of the sensation deck glows. The whole body glows as an outline instead. */
-const HIGHLIGHT_CIRCLES: Record<string, HighlightCircle[]> = {
+/** The groups of the sensation deck. The whole body is highlighted as an outline instead. */
+const REGION_CIRCLES: Record<string, FigureCircle[]> = {
   head: [[50, 18, 18]],
   throat: [[50, 38, 13]],
   chest: [[50, 62, 23]],
   belly: [[50, 97, 22]],
-  limbs: [
-    [18, 100, 14],
-    [82, 100, 14],
-    [40, 166, 15],
-    [60, 166, 15],
-  ],
+  limbs: [...mirrorCircle(14, 118, 14), ...mirrorCircle(40, 166, 15)],
 };
+
+const HIGHLIGHT_CIRCLES: Record<string, FigureCircle[]> = {
+  ...REGION_CIRCLES,
+  shoulders: mirrorCircle(31, 50, 15),
+  hands: mirrorCircle(14, 118, 14),
+  legs: mirrorCircle(40, 166, 17),
+  feet: mirrorCircle(40, 207, 13),
+};
+
+function mirrorCircle(x: number, y: number, radius: number): FigureCircle[] {
+  return [
+    [x, y, radius],
+    [100 - x, y, radius],
+  ];
+}
 
 const WHOLE_BODY_REGION = "whole-body";
 
-/** Returns the sensation groups of `selections`. */
+/** Returns the regions and body parts that the sensations in `selections` highlight. */
 export function getBodyRegions(selections: Selection[]): string[] {
-  return selections.flatMap(({ cardId }) => findCard(cardId)?.group?.id ?? []);
+  const regions = selections.flatMap(({ cardId }) => {
+    const card = findCard(cardId);
+    return card?.bodyParts ?? card?.group?.id ?? [];
+  });
+  return [...new Set(regions)];
 }
 
 interface BodyFigureProps {
@@ -57,19 +71,22 @@ export function BodyFigure({ height, highlightedRegions, filterRegion }: BodyFig
       {isWholeBodyHighlighted && <Silhouette color={hues.coral.deep} outlineWidth={8} opacity={0.25} />}
       {isWholeBodyHighlighted && <Silhouette color={hues.coral.deep} outlineWidth={3} />}
       <Silhouette color={idleColor} />
-      {Object.entries(HIGHLIGHT_CIRCLES).flatMap(([region, circles]) =>
-        circles.map(([cx, cy, radius]) => (
-          <G key={`${cx}/${cy}`}>
-            {highlightedRegions.includes(region) && (
-              <Circle cx={cx} cy={cy} r={radius} fill={`url(#${glowId})`} />
-            )}
-            {filterRegion !== undefined && <Circle cx={cx} cy={cy} r={2.2} fill={colors.textSecondary} />}
-            {filterRegion === region && (
-              <Circle cx={cx} cy={cy} r={7.5} fill="none" stroke={colors.text} strokeWidth={1.5} />
-            )}
-          </G>
-        )),
-      )}
+      {highlightedRegions
+        .flatMap((region) => HIGHLIGHT_CIRCLES[region] ?? [])
+        .map(([cx, cy, radius]) => (
+          <Circle key={`${cx}/${cy}`} cx={cx} cy={cy} r={radius} fill={`url(#${glowId})`} />
+        ))}
+      {filterRegion !== undefined &&
+        Object.entries(REGION_CIRCLES).flatMap(([region, circles]) =>
+          circles.map(([cx, cy]) => (
+            <G key={`${cx}/${cy}`}>
+              <Circle cx={cx} cy={cy} r={2.2} fill={colors.textSecondary} />
+              {filterRegion === region && (
+                <Circle cx={cx} cy={cy} r={7.5} fill="none" stroke={colors.text} strokeWidth={1.5} />
+              )}
+            </G>
+          )),
+        )}
     </Svg>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
+import { useLayout } from "@/design-system/layout";
 import { colors, hues } from "@/design-system/tokens";
 
 import { AppText } from "./app-text";
@@ -17,12 +18,13 @@ interface NoticeProps {
 /** A message in response to something that just happened; screen readers announce it. */
 export function Notice({ message, kind = "error", children }: NoticeProps): ReactElement {
   useAnnouncement(message);
+  const { isTablet } = useLayout();
   const isError = kind === "error";
   return (
     <View
-      className={`rounded-field border bg-surfaceRaised px-3 ${isError ? "border-danger/50" : "border-border"}`}
+      className={`rounded-field border bg-surfaceRaised px-3 ${isTablet ? "flex-row items-center gap-4" : "flex-col"} ${isError ? "border-danger/50" : "border-border"}`}
     >
-      <View accessible role="alert" className="flex-row gap-2 py-2.5">
+      <View accessible role="alert" className={`flex-row gap-2 py-2.5 ${isTablet ? "flex-1" : ""}`}>
         <Icon
           name={isError ? "alert-circle-outline" : "information-circle-outline"}
           color={isError ? colors.danger : hues.gold.light}
@@ -31,7 +33,11 @@ export function Notice({ message, kind = "error", children }: NoticeProps): Reac
           {message}
         </AppText>
       </View>
-      {children && <View className="-mt-3 flex-row flex-wrap justify-end gap-x-3">{children}</View>}
+      {children && (
+        <View className={`flex-row justify-end gap-x-3 ${isTablet ? "" : "-mt-3 flex-wrap"}`}>
+          {children}
+        </View>
+      )}
     </View>
   );
 }

@@ -37,7 +37,11 @@ export function ReadProblemNotice(): ReactElement | null {
     <>
       <Notice message={message}>
         {canDiscard && (
-          <TextButton label={t("common.discard")} onPress={() => setIsConfirmingDiscard(true)} />
+          <TextButton
+            tone="danger"
+            label={t("storage.discardAction")}
+            onPress={() => setIsConfirmingDiscard(true)}
+          />
         )}
         <TextButton label={t("storage.dismiss")} onPress={() => stores.dismissedMessage.setState(message)} />
         <TextButton label={t("common.retry")} onPress={() => void retryAllReads(stores)} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { useLayout } from "@/design-system/layout";
+import { type Layout, useLayout } from "@/design-system/layout";
 
 import { AppText } from "./app-text";
 import { useInitialFocus } from "./hooks/accessibility";
@@ -21,16 +21,16 @@ export function ScreenTitle({
   isSmall = false,
 }: ScreenTitleProps): ReactElement {
   const headingRef = useInitialFocus();
-  const { isCompact, isTablet } = useLayout();
-  const maxWidthClass = isTablet ? "max-w-[560px]" : "max-w-[360px]";
+  const layout = useLayout();
+  const maxWidthClass = layout.isTablet ? "max-w-[460px]" : "max-w-[360px]";
   const alignment = isCentered ? `${maxWidthClass} self-center text-center` : "";
   return (
     <View className="gap-1.5">
       <AppText
         ref={headingRef}
         role="heading"
-        variant={isCompact || (isSmall && !isTablet) ? "title" : "display"}
-        className={isCentered ? `${alignment} px-4` : ""}
+        variant={getTitleVariant(layout, isSmall)}
+        className={isCentered && !layout.isCompact ? `${alignment} px-4` : alignment}
       >
         {title}
       </AppText>
@@ -41,4 +41,12 @@ export function ScreenTitle({
       )}
     </View>
   );
+}
+
+function getTitleVariant(
+  { isCompact, isShort, isTablet }: Layout,
+  isSmall: boolean,
+): "display" | "title" | "heading" {
+  if (isSmall && isCompact && isShort) return "heading";
+  return isCompact || (isSmall && !isTablet) ? "title" : "display";
 }

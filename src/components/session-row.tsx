@@ -27,7 +27,7 @@ interface SessionRowProps {
 
 export const SessionRow = memo(function SessionRow({ session, today }: SessionRowProps): ReactElement {
   const translator = useTranslator();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const details = `${formatSessionDate(session.completedLocalDate, today, translator)} · ${translator.t(`modes.${session.mode}`)}`;
   const cardIds = THUMBNAIL_STEPS.map(
     (step) => session.selections.find((selection) => selection.step === step)?.cardId,
@@ -40,7 +40,9 @@ export const SessionRow = memo(function SessionRow({ session, today }: SessionRo
       onPress={() => router.navigate(`/board/${session.id}`)}
     >
       <Panel className="min-h-[68px] grow flex-row items-center gap-3 p-3">
-        {!isLargeText && <ThumbnailStack cardIds={cardIds} size={36} overlap={0.45} />}
+        {!isLargeText && (
+          <ThumbnailStack cardIds={isCompact ? cardIds.slice(-1) : cardIds} size={36} overlap={0.45} />
+        )}
         <View className="flex-1">
           <AppText variant="bodyStrong">{session.title}</AppText>
           <AppText variant="small" tone="secondary">

@@ -10,10 +10,11 @@ import { Touchable } from "./touchable";
 interface TextButtonProps {
   label: string;
   icon?: IconName;
+  tone?: "primary" | "danger";
   onPress: () => void;
 }
 
-export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElement {
+export function TextButton({ label, icon, tone = "primary", onPress }: TextButtonProps): ReactElement {
   return (
     <Touchable
       label={label}
@@ -22,13 +23,8 @@ export function TextButton({ label, icon, onPress }: TextButtonProps): ReactElem
       onPress={onPress}
     >
       <View className="min-h-12 min-w-12 flex-row items-center justify-center gap-1.5 px-1.5">
-        {icon && <Icon name={icon} size={18} color={colors.primary} />}
-        <AppText
-          variant="smallStrong"
-          tone="primary"
-          className="shrink text-center"
-          maxFontSizeMultiplier={1.6}
-        >
+        {icon && <Icon name={icon} size={18} color={colors[tone]} />}
+        <AppText variant="smallStrong" tone={tone} className="shrink text-center" maxFontSizeMultiplier={1.6}>
           {label}
         </AppText>
       </View>

@@ -11,7 +11,8 @@ import { FieldError } from "./field-error";
 import type { TextInputState } from "./hooks/use-autosaved-text";
 
 /** A multiline field scrolls inside a fixed height that fits above the keyboard, so its caret stays visible. */
-const MULTILINE_HEIGHTS = { short: 104, regular: 136, tablet: 168 };
+const LINE_COUNTS = { short: 4, regular: 6, tablet: 7 };
+const LINE_HEIGHT = 22;
 
 interface TextFieldProps
   extends
@@ -36,9 +37,12 @@ export function TextField({
   const { sizeClass } = useLayout();
   const { value, maxLength, multiline } = inputProps;
   const multilineStyle = {
-    height: MULTILINE_HEIGHTS[sizeClass],
-    paddingTop: 14,
-    paddingBottom: 14,
+    height: LINE_COUNTS[sizeClass] * LINE_HEIGHT,
+    lineHeight: LINE_HEIGHT,
+    // Margin instead of padding, so that scrolled text is clipped clear of the border.
+    marginVertical: 11,
+    paddingTop: 0,
+    paddingBottom: 0,
   };
   return (
     <View className="gap-2">

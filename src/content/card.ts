@@ -18,6 +18,8 @@ export interface CardDefinition {
   keywords: LocalizedText;
   /** Set on sensations that can be a symptom of a medical emergency. */
   hasUrgentCareNotice?: true;
+  /** Where the body figure highlights a sensation of the limbs group. Any other sensation highlights its group. */
+  bodyParts?: ("shoulders" | "hands" | "legs" | "feet")[];
 }
 
 export interface CardGroup {

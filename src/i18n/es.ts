@@ -21,6 +21,7 @@ export const es: Strings = {
     closeDialog: "Cerrar el aviso",
     tooLong: "Usa %{count} caracteres como máximo.",
     sessionCount: { one: "1 sesión", other: "%{count} sesiones" },
+    replace: "Cambiar",
   },
   tabs: { home: "Inicio", cards: "Cartas", history: "Historial", settings: "Ajustes" },
   modes: { individual: "Individual", collective: "Colectiva" },
@@ -153,14 +154,14 @@ export const es: Strings = {
     stepCounter: "Paso %{step} de 7",
     turn: "Turno de %{name}",
     turnCounter: "%{number} de %{total}",
-    feelingsRecap: "Sientes: %{cards}",
+    feelingsRecap: "Cómo estás: %{cards}",
     needsRecap: "Necesitas: %{cards}",
     chooseCards: "Elige de 1 a 5 cartas",
     selectionCount: "Cartas elegidas: %{number} de %{total}",
     choosePhrase: "Elige una frase",
     removeSelection: "Quitar %{card}",
-    removeTextTitle: "¿Quitar lo que escribiste?",
-    removeTextBody: "También se borrará tu nota o tu frase.",
+    removeTextTitle: "¿Quitar esta carta?",
+    removeTextBody: "También se borrará lo que escribiste.",
     notes: "Notas",
     notesTitle: "Con tus palabras",
     notesBody: "Si quieres, añade una nota a cualquier carta.",
@@ -188,6 +189,7 @@ export const es: Strings = {
       nextPerson: "Siguiente persona",
       finish: "Terminar",
     },
+    replaceTextTitle: "¿Cambiar tu elección?",
   },
   board: {
     title: "Tu tablero",
@@ -215,6 +217,7 @@ export const es: Strings = {
     deleteFailed: "No se pudo borrar la sesión. Inténtalo de nuevo.",
     notFoundTitle: "Esta sesión no está aquí",
     notFoundBody: "Puede que se haya borrado de este teléfono.",
+    loading: "Abriendo tu tablero…",
   },
   saved: {
     label: "Tablero guardado",
@@ -231,6 +234,7 @@ export const es: Strings = {
     preview: "Vista previa de la imagen",
     action: "Compartir",
     failed: "No se pudo compartir la imagen. Inténtalo de nuevo.",
+    privacy: "La imagen contiene justo lo que ves aquí. Quien la reciba podrá leerla.",
   },
   cards: {
     search: "Buscar cartas",
@@ -253,8 +257,8 @@ export const es: Strings = {
     filter: "Filtrar por tipo",
     all: "Todas",
     empty: "Aún no hay sesiones.",
-    emptyBody: "Los tableros que guardes estarán aquí, solo para ti.",
-    emptyMode: "Aún no hay sesiones de este tipo.",
+    emptyBody: "Aquí estarán los tableros que guardes, solo para ti.",
+    emptyMode: "Aún no hay de este tipo.",
     noMatchTitle: "Ninguna sesión coincide",
     noMatchBody: "Se busca en los títulos y las descripciones.",
     loading: "Cargando sesiones anteriores…",
@@ -262,6 +266,7 @@ export const es: Strings = {
       sessions: "Sesiones",
       progress: "Progreso",
     },
+    showAll: "Ver todas las sesiones",
   },
   progress: {
     weeks: "Últimas 12 semanas",
@@ -281,6 +286,7 @@ export const es: Strings = {
     data: "Tus datos se quedan en este teléfono",
     care: "Cuidado y seguridad",
     version: "Sentiero %{version}",
+    practice: "Práctica",
   },
   reminders: {
     title: "Recordatorios",
@@ -356,13 +362,15 @@ export const es: Strings = {
       notAnExport: "Este archivo no es una exportación de Sentiero.",
       newerVersion:
         "Este archivo viene de una versión más reciente de Sentiero. Actualiza la app e inténtalo de nuevo.",
-      invalidField: "Un valor de este archivo falta, es demasiado largo o no es válido (%{location}).",
-      repeatedId: "El mismo identificador aparece dos veces en este archivo (%{location}).",
-      missingSession: "Una entrada pertenece a una sesión que no está en este archivo (%{location}).",
-      inconsistentSession:
-        "Las personas y las cartas de una sesión de este archivo no coinciden (%{location}).",
-      multipleDrafts: "Este archivo tiene más de una sesión sin terminar (%{location}).",
+      invalidField: "Un valor de este archivo falta, es demasiado largo o no es válido.",
+      repeatedId: "El mismo identificador aparece dos veces en este archivo.",
+      missingSession: "Una entrada pertenece a una sesión que no está en este archivo.",
+      inconsistentSession: "Las personas y las cartas de una sesión de este archivo no coinciden.",
+      multipleDrafts: "Este archivo tiene más de una sesión sin terminar.",
     },
+    exportAgain:
+      "Puede que el archivo esté dañado o editado. Vuelve a exportar tus datos y elige el archivo nuevo.",
+    location: "Detalle técnico: %{location}",
   },
   deleteAll: {
     title: "Borrar todos los datos",
@@ -385,6 +393,7 @@ export const es: Strings = {
     discardTitle: "¿Descartar lo que no se pudo leer?",
     discardBody:
       "Las cartas fijadas, los ajustes o la sesión sin terminar que no se pueden leer se reemplazarán para poder guardar nuevos cambios. Las sesiones completadas no cambian.",
+    discardAction: "Descartar datos",
   },
   recovery: {
     title: "Algo salió mal",

@@ -192,3 +192,8 @@ describe("saved board", () => {
     expect(getAlert(/The session couldn’t be deleted/)).toBeOnTheScreen();
   });
 });
+
+test("a sensation of the limbs highlights its own body part", async () => {
+  await openSession("board", { selections: { 3: [["sensation-shaky-hands", "sensation-clenched-fists"]] } });
+  expect(screen.UNSAFE_getByType(BodyFigure).props.highlightedRegions).toEqual(["hands"]);
+});

@@ -116,7 +116,7 @@ describe("restore", () => {
     ["truncated", { text: EXPORT_TEXT.slice(0, 200) }, /incomplete or damaged/],
     ["from another app", { text: '{"notes":[]}' }, /not a Sentiero export/],
     ["from a newer version", { text: editExport({ schemaVersion: 2 }) }, /newer version of Sentiero/],
-    ["missing a session", { text: editExport({ sessions: [] }) }, /not in this file \(selections\[0\]/],
+    ["missing a session", { text: editExport({ sessions: [] }) }, /not in this file/],
     ["repeating an id", { text: createExportText({ sessions: [...SESSIONS, ...SESSIONS] }) }, /same id/],
     ["oversized", { text: EXPORT_TEXT, sizeInBytes: MAX_EXPORT_FILE_BYTES + 1 }, /larger than 100 MB/],
   ])(
@@ -127,6 +127,11 @@ describe("restore", () => {
       expect(storage.writes).toEqual([]);
     },
   );
+
+  test("a rejected record is named below the message", async () => {
+    await chooseFile({ text: editExport({ sessions: [] }) });
+    expect(screen.getByText(/^Technical detail: selections\[0\]/)).toBeOnTheScreen();
+  });
 
   test("cancelling the file picker shows no message", async () => {
     await chooseFile(null);

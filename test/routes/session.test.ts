@@ -235,6 +235,14 @@ describe("selection bar", () => {
 });
 
 describe("closing phrase", () => {
+  test("a card replaces a custom phrase only after a question", async () => {
+    await openDraft(7, { selections: { 7: [[{ customText: "I can wait." }]] } });
+    await pressRadio("I can ask for help with this.");
+    expect(getSelectionBarLabels()).toEqual(["I can wait."]);
+    await pressDialogButton("Replace");
+    expect(getSelectionBarLabels()).toEqual(["I can ask for help with this."]);
+  });
+
   test("a second phrase replaces the first", async () => {
     await openDraft(7, { selections: { 7: [["phrase-one-step"]] } });
     await pressRadio("I can ask for help with this.");

@@ -26,12 +26,12 @@ test("a failed autosave keeps the text and says so, and Retry stores it", async 
 
 test.each(Object.values(DOCUMENT_KEYS))("with unreadable %s, the app opens and says so", async (key) => {
   await openRouteWithUnreadableKey("/", ALL_DATA, key);
-  expect(getAlert("Some saved data couldn’t be read. It has been kept as it is.")).toBeOnTheScreen();
+  expect(getAlert("Some saved data couldn’t be read. Nothing was deleted.")).toBeOnTheScreen();
 });
 
 test("with an unreadable session, the app shows the others and says how many are missing", async () => {
   await openRouteWithUnreadableKey("/", ALL_DATA, SESSION_KEY);
-  expect(getAlert("1 session couldn’t be read. It has been kept as it is.")).toBeOnTheScreen();
+  expect(getAlert("1 session couldn’t be read. Nothing was deleted.")).toBeOnTheScreen();
   expect(getSessionTitles()).toEqual(["Today"]);
 });
 

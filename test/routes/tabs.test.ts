@@ -1,5 +1,6 @@
 import { screen } from "expo-router/testing-library";
 
+import { addDays } from "@/domain/local-date";
 import { getSkipCardId } from "@/domain/steps";
 
 import { pressButton, pressDialogButton, pressRadio, returnToForeground, typeText } from "../support/actions";
@@ -13,7 +14,7 @@ import {
   getTileLabels,
   queryButton,
 } from "../support/queries";
-import { buildDraft, buildSession } from "../support/sessions";
+import { buildDraft, buildSession, TODAY } from "../support/sessions";
 import { createServices, getStoredValue } from "../support/stored-data";
 
 const SESSIONS = [
@@ -104,7 +105,14 @@ describe("History", () => {
   test("a mode without sessions says so", async () => {
     await openRoute("/history", { sessions: [buildSession()] });
     await pressRadio("Collective");
-    expect(getHeading("No sessions of this kind yet.")).toBeOnTheScreen();
+    expect(getHeading("None of this kind yet.")).toBeOnTheScreen();
+  });
+
+  test("Show all sessions clears a mode without sessions", async () => {
+    await openRoute("/history", { sessions: [buildSession({ title: "Alone" })] });
+    await pressRadio("Collective");
+    await pressButton("Show all sessions");
+    expect(getSessionTitles()).toEqual(["Alone"]);
   });
 
   test.each([
@@ -174,6 +182,27 @@ describe("Progress", () => {
     ]);
   });
 
+  describe("with 15 months", () => {
+    const sessions = Array.from({ length: 15 }, (_, monthIndex) =>
+      buildSession({ localDate: addDays(TODAY, -30 * monthIndex) }),
+    );
+
+    test("the latest twelve show first", async () => {
+      await openProgress({ sessions });
+      expect(getAccessibleNames("img", /20\d\d: /)).toHaveLength(12);
+    });
+
+    test("a year shows its own months", async () => {
+      await openProgress({ sessions });
+      await pressRadio("2027");
+      expect(getAccessibleNames("img", /20\d\d: /)).toEqual([
+        "March 2027: 1 session",
+        "February 2027: 1 session",
+        "January 2027: 1 session",
+      ]);
+    });
+  });
+
   test("the mode filter applies to it", async () => {
     await openProgress();
     await pressRadio("Collective");
@@ -214,6 +243,15 @@ describe("Cards", () => {
     await openRoute("/cards");
     await typeText("Search all cards", "burnout");
     expect(getTileLabels("button")).toEqual(expect.arrayContaining(["Drained", "Rest"]));
+  });
+
+  test("search names the deck of two cards with the same label", async () => {
+    await openRoute("/cards");
+    await typeText("Search all cards", "calm");
+    expect(getAccessibleNames("button", /^Calm\. /)).toEqual([
+      expect.stringMatching(/ Feelings\.$/),
+      expect.stringMatching(/ Needs\.$/),
+    ]);
   });
 
   test("a card opens its detail, with the description and a question", async () => {

@@ -8,6 +8,10 @@ import type { Deck } from "@/domain/steps";
 import { GradientFill } from "./gradient-fill";
 import { Motif } from "./motif";
 
+/** Below this height the disc takes a larger share, so that its glyph stays legible. */
+const LOW_HEIGHT = 70;
+const MAX_DISC_SIZE = 124;
+
 export interface Artwork {
   hue: Hue;
   glyph: Glyph;
@@ -26,7 +30,7 @@ export const CardArtwork = memo(function CardArtwork({
   order,
   height,
 }: CardArtworkProps): ReactElement {
-  const discSize = Math.min(Math.round(height * 0.62), 124);
+  const discSize = Math.min(Math.round(height * (height < LOW_HEIGHT ? 0.78 : 0.62)), MAX_DISC_SIZE);
   return (
     <View
       aria-hidden

@@ -16,11 +16,15 @@ import { PhraseFace } from "./phrase-face";
 import { usePinAction } from "./use-pin-action";
 import type { PinChangeHandler } from "./use-pins";
 
+const ARTWORK_HEIGHTS = { short: 60, regular: 88, tablet: 112 };
+
 interface CardTileProps {
   card: Card;
   role: "button" | "checkbox" | "radio";
   isSelected?: boolean;
   isPinned: boolean;
+  /** For a grid that mixes decks, in which two cards can have the same label. */
+  showsDeck?: boolean;
   /** Offered to screen readers beside pinning. */
   extraAction?: AccessibilityAction;
   onPress: (card: Card) => void;
@@ -32,19 +36,25 @@ export const CardTile = memo(function CardTile({
   role,
   isSelected,
   isPinned,
+  showsDeck = false,
   extraAction,
   onPress,
   onPinChange,
 }: CardTileProps): ReactElement {
   const { t, language } = useTranslator();
   const pinAction = usePinAction(card, isPinned, onPinChange);
-  const label = `${card.label[language].replace(/\.$/, "")}. ${card.description[language]}`;
+  const deckName = showsDeck ? t(`decks.${card.deck}`) : undefined;
+  const labelParts = [
+    `${card.label[language].replace(/\.$/, "")}. ${card.description[language]}`,
+    deckName && `${deckName}.`,
+    isPinned && t("cards.pinnedState"),
+  ];
   const idleClasses =
     card.deck === "phrase" ? "border-transparent bg-transparent" : "border-border bg-surface";
   return (
     <CardPressable
       role={role}
-      label={isPinned ? `${label} ${t("cards.pinnedState")}` : label}
+      label={labelParts.filter(Boolean).join(" ")}
       isChecked={isSelected}
       actions={extraAction ? [pinAction, extraAction] : [pinAction]}
       onPress={() => onPress(card)}
@@ -52,7 +62,7 @@ export const CardTile = memo(function CardTile({
       <View
         className={`grow rounded-card border-2 ${isSelected ? "border-text bg-surfaceSelected" : idleClasses}`}
       >
-        <PinnableFace card={card} onLongPress={pinAction.run} />
+        <PinnableFace card={card} deckName={deckName} onLongPress={pinAction.run} />
         {isPinned && <StateIcon icon="bookmark" color={hues.gold.light} className="left-2.5" />}
         {isSelected && <StateIcon icon="checkmark" color={colors.text} className="right-2.5" />}
       </View>
@@ -60,23 +70,31 @@ export const CardTile = memo(function CardTile({
   );
 });
 
-interface PinnableFaceProps {
+interface CardFaceProps {
   card: Card;
+  deckName?: string;
+}
+
+interface PinnableFaceProps extends CardFaceProps {
   onLongPress: () => void;
 }
 
 /** Memoized, so that selecting the card renders only its border and badge. */
-const PinnableFace = memo(function PinnableFace({ card, onLongPress }: PinnableFaceProps): ReactElement {
+const PinnableFace = memo(function PinnableFace({
+  card,
+  deckName,
+  onLongPress,
+}: PinnableFaceProps): ReactElement {
   return (
     <LongPressArea testId={card.id} onLongPress={onLongPress}>
-      <CardFace card={card} />
+      <CardFace card={card} deckName={deckName} />
     </LongPressArea>
   );
 });
 
-function CardFace({ card }: { card: Card }): ReactElement {
+function CardFace({ card, deckName }: CardFaceProps): ReactElement {
   const { language } = useTranslator();
-  const { hasCompactCardLabels, isTablet } = useLayout();
+  const { hasCompactCardLabels, sizeClass } = useLayout();
   if (card.deck === "phrase") {
     return (
       <View className="grow p-0.5">
@@ -86,13 +104,18 @@ function CardFace({ card }: { card: Card }): ReactElement {
   }
   return (
     <View className="p-1">
-      <CardArtwork {...getArtwork(card.id)} height={isTablet ? 112 : 88} />
+      <CardArtwork {...getArtwork(card.id)} height={ARTWORK_HEIGHTS[sizeClass]} />
       <AppText variant={hasCompactCardLabels ? "compactCardLabel" : "cardLabel"} className="px-[5px] pt-2">
         {card.label[language]}
       </AppText>
       <AppText variant="small" tone="secondary" className="px-[5px] pb-1.5 pt-0.5">
         {card.description[language]}
       </AppText>
+      {deckName !== undefined && (
+        <AppText variant="caption" tone="muted" className="px-[5px] pb-1.5">
+          {deckName}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -6,22 +6,22 @@ import { CloudRainIcon } from "phosphor-react-native/src/icons/CloudRain";
 import { EyeIcon } from "phosphor-react-native/src/icons/Eye";
 import { EyeClosedIcon } from "phosphor-react-native/src/icons/EyeClosed";
 import { FireIcon } from "phosphor-react-native/src/icons/Fire";
+import { FlowerIcon } from "phosphor-react-native/src/icons/Flower";
 import { FlowerTulipIcon } from "phosphor-react-native/src/icons/FlowerTulip";
 import { GiftIcon } from "phosphor-react-native/src/icons/Gift";
 import { HandHeartIcon } from "phosphor-react-native/src/icons/HandHeart";
 import { HandPalmIcon } from "phosphor-react-native/src/icons/HandPalm";
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
 import { HeartBreakIcon } from "phosphor-react-native/src/icons/HeartBreak";
-import { HeartHalfIcon } from "phosphor-react-native/src/icons/HeartHalf";
-import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { MedalIcon } from "phosphor-react-native/src/icons/Medal";
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars";
+import { RulerIcon } from "phosphor-react-native/src/icons/Ruler";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { ShootingStarIcon } from "phosphor-react-native/src/icons/ShootingStar";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
-import { StarHalfIcon } from "phosphor-react-native/src/icons/StarHalf";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
+import { WallIcon } from "phosphor-react-native/src/icons/Wall";
 
 import type { CardGroupDefinition } from "@/content/card";
 
@@ -53,7 +53,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-helplessness",
-        getGlyph: () => LifebuoyIcon,
+        getGlyph: () => WallIcon,
         label: { en: "Helplessness", es: "Impotencia", it: "Impotenza" },
         description: {
           en: "This matters to me, and it may be out of my hands.",
@@ -140,7 +140,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-grief",
-        getGlyph: () => HeartHalfIcon,
+        getGlyph: () => FlowerIcon,
         label: { en: "Grief", es: "Duelo", it: "Lutto" },
         description: {
           en: "I still love someone or something that is gone.",
@@ -284,7 +284,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-inadequacy",
-        getGlyph: () => StarHalfIcon,
+        getGlyph: () => RulerIcon,
         label: { en: "Inadequacy", es: "Inferioridad", it: "Inadeguatezza" },
         description: {
           en: "I ask a lot of myself and fear I’m not enough.",
@@ -300,7 +300,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       {
         id: "emotion-regret",
         getGlyph: () => ClockCounterClockwiseIcon,
-        label: { en: "Regret", es: "Pesar", it: "Rimpianto" },
+        label: { en: "Regret", es: "Pesar por el pasado", it: "Rimpianto" },
         description: {
           en: "Knowing what I know now, I would choose differently.",
           es: "Con lo que sé ahora, habría elegido otra cosa.",

@@ -1,10 +1,10 @@
-import { ArrowsClockwiseIcon } from "phosphor-react-native/src/icons/ArrowsClockwise";
 import { ArrowsLeftRightIcon } from "phosphor-react-native/src/icons/ArrowsLeftRight";
 import { BarricadeIcon } from "phosphor-react-native/src/icons/Barricade";
 import { BatteryChargingIcon } from "phosphor-react-native/src/icons/BatteryCharging";
+import { BatteryFullIcon } from "phosphor-react-native/src/icons/BatteryFull";
 import { BatteryLowIcon } from "phosphor-react-native/src/icons/BatteryLow";
-import { BedIcon } from "phosphor-react-native/src/icons/Bed";
 import { BinocularsIcon } from "phosphor-react-native/src/icons/Binoculars";
+import { BrainIcon } from "phosphor-react-native/src/icons/Brain";
 import { CactusIcon } from "phosphor-react-native/src/icons/Cactus";
 import { CircleDashedIcon } from "phosphor-react-native/src/icons/CircleDashed";
 import { CloudFogIcon } from "phosphor-react-native/src/icons/CloudFog";
@@ -107,7 +107,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-worried",
-        getGlyph: () => ArrowsClockwiseIcon,
+        getGlyph: () => BrainIcon,
         label: { en: "Worried", es: "Preocupación", it: "In pensiero" },
         description: {
           en: "I keep going over what could go wrong.",
@@ -680,7 +680,7 @@ export const FEELING_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "feeling-rested",
-        getGlyph: () => BedIcon,
+        getGlyph: () => BatteryFullIcon,
         label: { en: "Rested", es: "Energía renovada", it: "In forze" },
         description: {
           en: "I have had time to get my strength back.",

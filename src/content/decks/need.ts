@@ -1,4 +1,5 @@
 import { ArmchairIcon } from "phosphor-react-native/src/icons/Armchair";
+import { ArrowsSplitIcon } from "phosphor-react-native/src/icons/ArrowsSplit";
 import { BirdIcon } from "phosphor-react-native/src/icons/Bird";
 import { BowlSteamIcon } from "phosphor-react-native/src/icons/BowlSteam";
 import { ButterflyIcon } from "phosphor-react-native/src/icons/Butterfly";
@@ -28,7 +29,6 @@ import { PlantIcon } from "phosphor-react-native/src/icons/Plant";
 import { PuzzlePieceIcon } from "phosphor-react-native/src/icons/PuzzlePiece";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { ShieldCheckIcon } from "phosphor-react-native/src/icons/ShieldCheck";
-import { SignpostIcon } from "phosphor-react-native/src/icons/Signpost";
 import { StarIcon } from "phosphor-react-native/src/icons/Star";
 import { SunHorizonIcon } from "phosphor-react-native/src/icons/SunHorizon";
 import { UmbrellaIcon } from "phosphor-react-native/src/icons/Umbrella";
@@ -68,7 +68,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         getGlyph: () => MoonStarsIcon,
         label: { en: "Sleep", es: "Dormir", it: "Sonno" },
         description: {
-          en: "I need a good night, so I can wake with more energy.",
+          en: "I need a good night’s sleep, so I can wake with more energy.",
           es: "Necesito una noche de buen sueño para reponer fuerzas.",
           it: "Mi serve una bella dormita per svegliarmi in forze.",
         },
@@ -389,7 +389,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
         getGlyph: () => HandPalmIcon,
         label: { en: "Boundaries", es: "Límites", it: "Confini" },
         description: {
-          en: "I need my no to count.",
+          en: "I need my “no” to be respected.",
           es: "Necesito que se respete cuando digo que no.",
           it: "Ho bisogno che il mio no venga rispettato.",
         },
@@ -488,7 +488,7 @@ export const NEED_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "need-choice",
-        getGlyph: () => SignpostIcon,
+        getGlyph: () => ArrowsSplitIcon,
         label: { en: "Choice", es: "Poder elegir", it: "Poter scegliere" },
         description: {
           en: "I want a say in what happens in my life.",

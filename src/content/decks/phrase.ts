@@ -500,7 +500,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         },
         description: {
           en: "It helps when I agree out of fear of letting someone down.",
-          es: "Me ayuda cuando acepto por miedo a decepcionar.",
+          es: "Me ayuda cuando digo que sí por miedo a decepcionar.",
           it: "Mi aiuta quando accetto per paura di deludere.",
         },
         keywords: {
@@ -620,7 +620,7 @@ export const PHRASE_GROUPS: CardGroupDefinition[] = [
         },
         description: {
           en: "It helps when I swing between excuses and guilt.",
-          es: "Me ayuda cuando paso de justificarme a reprochármelo todo.",
+          es: "Me ayuda cuando oscilo entre justificarme y culparme de todo.",
           it: "Mi aiuta quando oscillo tra giustificarmi e accusarmi.",
         },
         keywords: {

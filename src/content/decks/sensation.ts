@@ -1,5 +1,4 @@
 import { AnchorIcon } from "phosphor-react-native/src/icons/Anchor";
-import { ArrowFatLinesDownIcon } from "phosphor-react-native/src/icons/ArrowFatLinesDown";
 import { ArrowsInIcon } from "phosphor-react-native/src/icons/ArrowsIn";
 import { ArrowsInLineHorizontalIcon } from "phosphor-react-native/src/icons/ArrowsInLineHorizontal";
 import { BarbellIcon } from "phosphor-react-native/src/icons/Barbell";
@@ -9,7 +8,6 @@ import { ButterflyIcon } from "phosphor-react-native/src/icons/Butterfly";
 import { CircleDashedIcon } from "phosphor-react-native/src/icons/CircleDashed";
 import { CloudIcon } from "phosphor-react-native/src/icons/Cloud";
 import { CloudFogIcon } from "phosphor-react-native/src/icons/CloudFog";
-import { DotsNineIcon } from "phosphor-react-native/src/icons/DotsNine";
 import { DropIcon } from "phosphor-react-native/src/icons/Drop";
 import { DropSlashIcon } from "phosphor-react-native/src/icons/DropSlash";
 import { FeatherIcon } from "phosphor-react-native/src/icons/Feather";
@@ -19,14 +17,16 @@ import { HandFistIcon } from "phosphor-react-native/src/icons/HandFist";
 import { HandWavingIcon } from "phosphor-react-native/src/icons/HandWaving";
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
 import { HeartbeatIcon } from "phosphor-react-native/src/icons/Heartbeat";
+import { HourglassSimpleIcon } from "phosphor-react-native/src/icons/HourglassSimple";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { PersonSimpleRunIcon } from "phosphor-react-native/src/icons/PersonSimpleRun";
-import { RecordIcon } from "phosphor-react-native/src/icons/Record";
 import { SnowflakeIcon } from "phosphor-react-native/src/icons/Snowflake";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
 import { SpeakerSlashIcon } from "phosphor-react-native/src/icons/SpeakerSlash";
 import { SpiralIcon } from "phosphor-react-native/src/icons/Spiral";
+import { StairsIcon } from "phosphor-react-native/src/icons/Stairs";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
+import { ThermometerColdIcon } from "phosphor-react-native/src/icons/ThermometerCold";
 import { ThermometerHotIcon } from "phosphor-react-native/src/icons/ThermometerHot";
 import { ToothIcon } from "phosphor-react-native/src/icons/Tooth";
 import { WaveSineIcon } from "phosphor-react-native/src/icons/WaveSine";
@@ -153,7 +153,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
     cards: [
       {
         id: "sensation-throat-lump",
-        getGlyph: () => RecordIcon,
+        getGlyph: () => HourglassSimpleIcon,
         label: { en: "Lump in my throat", es: "Nudo en la garganta", it: "Nodo in gola" },
         description: {
           en: "I swallow, but something stays there.",
@@ -391,7 +391,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-sinking-stomach",
-        getGlyph: () => ArrowFatLinesDownIcon,
+        getGlyph: () => StairsIcon,
         label: { en: "Sinking stomach", es: "Vacío en el estómago", it: "Vuoto allo stomaco" },
         description: {
           en: "I feel a drop inside, like missing a step.",
@@ -464,6 +464,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       {
         id: "sensation-tense-shoulders",
         getGlyph: () => BarbellIcon,
+        bodyParts: ["shoulders"],
         label: { en: "Tense shoulders", es: "Hombros tensos", it: "Spalle contratte" },
         description: {
           en: "I hold them high, as if carrying a load.",
@@ -479,6 +480,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       {
         id: "sensation-fidgety-legs",
         getGlyph: () => PersonSimpleRunIcon,
+        bodyParts: ["legs"],
         label: { en: "Fidgety legs", es: "Ganas de moverme", it: "Gambe irrequiete" },
         description: {
           en: "I can’t sit still and want to pace or run.",
@@ -494,6 +496,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       {
         id: "sensation-shaky-hands",
         getGlyph: () => HandWavingIcon,
+        bodyParts: ["hands"],
         label: { en: "Shaky hands", es: "Manos temblorosas", it: "Mani che tremano" },
         description: {
           en: "I can’t keep my fingers still.",
@@ -509,6 +512,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       {
         id: "sensation-clenched-fists",
         getGlyph: () => HandFistIcon,
+        bodyParts: ["hands"],
         label: { en: "Clenched fists", es: "Puños apretados", it: "Pugni stretti" },
         description: {
           en: "My fingers curl in and my arms go hard.",
@@ -523,7 +527,8 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-tingling",
-        getGlyph: () => DotsNineIcon,
+        getGlyph: () => SparkleIcon,
+        bodyParts: ["hands", "feet"],
         label: { en: "Pins and needles", es: "Hormigueo", it: "Formicolio" },
         description: {
           en: "My hands or feet tingle or go numb.",
@@ -540,6 +545,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       {
         id: "sensation-grounded-feet",
         getGlyph: () => FootprintsIcon,
+        bodyParts: ["feet"],
         label: { en: "Feet on the ground", es: "Pies en el suelo", it: "Piedi ben saldi" },
         description: {
           en: "I can feel the floor holding me up.",
@@ -627,7 +633,7 @@ export const SENSATION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "sensation-shivers",
-        getGlyph: () => SparkleIcon,
+        getGlyph: () => ThermometerColdIcon,
         label: { en: "Shivers", es: "Escalofríos", it: "Brividi" },
         description: {
           en: "A chill or a thrill runs over my skin.",

@@ -16,7 +16,7 @@ export function MissingSessionScreen(): ReactElement {
   return (
     <ScreenFrame>
       <ScreenBody header={<ScreenHeader />} isCentered>
-        <LoadingIndicator label={t("history.loading")} />
+        <LoadingIndicator label={t("board.loading")} />
       </ScreenBody>
     </ScreenFrame>
   );

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/app-text";
 import { Panel } from "@/components/panel";
 import { ParticipantTag } from "@/components/participant-tag";
+import { StepBadge } from "@/components/step-badge";
 import { getSelections, type Participant } from "@/domain/session";
 import { SITUATION_STEP, type Step, STEP_BY_DECK, STEPS } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
@@ -17,10 +18,7 @@ import { SelectionTile } from "./selection-tile";
 
 type HeightListener = (participantId: string, step: Step, height: number) => void;
 
-/**
- * Seven columns. Each participant's cards start at the same height in all of them, so they also read as a row.
- * Every row repeats the phase headings, which would otherwise scroll out of view.
- */
+/** Seven columns. Each participant's cards start at the same height in all of them, so they also read as a row. */
 export function PhaseColumns(): ReactElement {
   const { session } = useBoard();
   const revealedPhaseCount = useRevealedPhaseCount();
@@ -34,12 +32,8 @@ export function PhaseColumns(): ReactElement {
 
   function renderCells(step: Step): ReactElement[] {
     return session.participants.map((participant, participantIndex) => (
-      <View key={participant.id} className="gap-2">
-        {participantIndex > 0 && (
-          <View aria-hidden className="border-t border-surfaceSelected pt-1.5">
-            <PhaseHeading step={step} isInColumn />
-          </View>
-        )}
+      <View key={participant.id} className="gap-1">
+        {participantIndex > 0 && <RowDivider step={step} />}
         <View style={{ minHeight: Math.max(0, ...Object.values(cellHeights[participant.id] ?? {})) }}>
           <ParticipantCell step={step} participant={participant} onHeight={recordHeight} />
         </View>
@@ -59,12 +53,23 @@ export function PhaseColumns(): ReactElement {
                   {isBlank(session.description) ? session.title : session.description}
                 </AppText>
               ) : (
-                <View className="gap-4">{renderCells(step)}</View>
+                <View className="gap-1">{renderCells(step)}</View>
               )}
             </PhaseReveal>
           )}
         </Panel>
       ))}
+    </View>
+  );
+}
+
+/** Repeats the phase number, because on a long board the heading scrolls out of view. */
+function RowDivider({ step }: { step: Step }): ReactElement {
+  return (
+    <View aria-hidden className="flex-row items-center gap-1.5">
+      <View className="h-px flex-1 bg-surfaceSelected" />
+      <StepBadge step={step} size={20} />
+      <View className="h-px flex-1 bg-surfaceSelected" />
     </View>
   );
 }
@@ -84,7 +89,7 @@ const ParticipantCell = memo(function ParticipantCell({
   const selections = getSelections(session, step, participant.id);
   return (
     <View
-      className="gap-2"
+      className="gap-1.5"
       onLayout={({ nativeEvent }) => onHeight(participant.id, step, nativeEvent.layout.height)}
     >
       {session.mode === "collective" && (

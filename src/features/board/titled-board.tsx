@@ -19,6 +19,8 @@ interface TitledBoardProps {
 export function TitledBoard({ session, localDate }: TitledBoardProps): ReactElement {
   const { t, language } = useTranslator();
   const { isWide, isTablet, isLargeText } = useLayout();
+  // Four participants fill two rows of two.
+  const tabletColumnCount = session.participants.length === 4 ? 2 : 3;
   const headingRef = useInitialFocus();
   return (
     <>
@@ -35,7 +37,7 @@ export function TitledBoard({ session, localDate }: TitledBoardProps): ReactElem
       <Board
         session={session}
         layout={isWide ? "columns" : "list"}
-        participantsPerRow={isTablet ? 2 : 1}
+        participantsPerRow={isTablet ? tabletColumnCount : 1}
         isNarrow={isLargeText}
         hasTiles={isTablet && session.mode === "individual"}
       />

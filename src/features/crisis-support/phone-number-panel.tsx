@@ -9,6 +9,8 @@ import { Panel } from "@/components/panel";
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";
 
+const NO_BREAK_SPACE = "\u00A0";
+
 interface PhoneNumberPanelProps {
   name: string;
   hint?: string;
@@ -50,7 +52,9 @@ export function PhoneNumberPanel({
           />
         </View>
       </View>
-      {dialing.hasFailed && <Notice message={t("help.dialFailed", { number: phoneNumber })} />}
+      {dialing.hasFailed && (
+        <Notice message={t("help.dialFailed", { number: phoneNumber.replaceAll(" ", NO_BREAK_SPACE) })} />
+      )}
     </Panel>
   );
 }

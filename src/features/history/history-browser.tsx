@@ -45,7 +45,10 @@ export function HistoryBrowser(): ReactElement {
   function renderFooter(): ReactElement | undefined {
     // Totals and "no match" would be wrong while sessions are still missing.
     if (isLoading) return <LoadingIndicator label={t("history.loading")} />;
-    if (sessions.length === 0) return <EmptyHistory isProgress={isProgress} isFiltered={hasSessions} />;
+    if (sessions.length === 0)
+      return (
+        <EmptyHistory isProgress={isProgress} isFiltered={hasSessions} onClearFilter={() => setMode("all")} />
+      );
     if (isProgress) return <ProgressPanels sessions={sessions} />;
     return listedSessions.length === 0 ? (
       <NoMatchState

@@ -15,8 +15,8 @@ import { formatLocalDate } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
 const CHART_HEIGHTS = { short: 170, regular: 170, tablet: 250 };
-/** The panel's left and right border. */
-const CHART_INSET = 2;
+/** The panel's borders, plus the 11 points by which the library pads the plot more on the left than on the right. */
+const CHART_INSET = 13;
 const EMPTY_BAR_HEIGHT = 4;
 const MIN_AXIS_MAXIMUM = 3;
 const VALUE_LABEL_HEADROOM = 1.2;

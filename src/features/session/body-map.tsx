@@ -7,7 +7,7 @@ import { useLayout } from "@/design-system/layout";
 import { getCurrentSelections } from "@/domain/selections";
 import { useDraft } from "@/store/stores-provider";
 
-const FIGURE_HEIGHTS = { short: 120, regular: 200 };
+const FIGURE_HEIGHTS = { short: 96, regular: 200 };
 
 /** Touch areas over the figure, back to front: the limbs take whatever the others leave. */
 const REGION_AREAS = [

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
 import { ChipGroup, type Option } from "@/components/chip-group";
+import { useIsKeyboardVisible } from "@/components/hooks/use-is-keyboard-visible";
 import { IconButton } from "@/components/icon-button";
 import { ContentColumn } from "@/components/screen/content-column";
 import { SearchField } from "@/components/search-field";
@@ -42,6 +43,7 @@ export function CardStepControls({
 }: CardStepControlsProps): ReactElement {
   const { t, language } = useTranslator();
   const { isTablet, isShort, isLargeText } = useLayout();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isCollective = useIsCollective();
   const [areChipsRequested, setAreChipsRequested] = useState(false);
   const deck = DECK_BY_STEP[step];
@@ -97,7 +99,8 @@ export function CardStepControls({
         )}
         {isTablet && alternatives}
       </View>
-      <View>
+      {/* On a small phone the keyboard leaves room only for the search and its results. */}
+      <View className={isShort && isKeyboardVisible ? "hidden" : "flex"}>
         {areChipsVisible && !areChipsBesideFigure && chips}
         {!isTablet && alternatives}
       </View>

@@ -57,14 +57,16 @@ export function ModeChoice({ navigation }: { navigation: SessionNavigation }): R
             >
               <Panel className="grow p-2">
                 <CardArtwork {...MODE_ARTWORKS[mode]} height={ARTWORK_HEIGHTS[sizeClass]} />
-                <View className="flex-row items-center gap-3 p-3">
-                  <View className="flex-1 gap-0.5">
-                    <AppText variant="heading">{t(`modes.${mode}`)}</AppText>
-                    <AppText variant="small" tone="secondary">
-                      {t(`modeChoice.descriptions.${mode}`)}
+                <View className="gap-0.5 p-3">
+                  <View className="flex-row items-center gap-3">
+                    <AppText variant="heading" className="flex-1">
+                      {t(`modes.${mode}`)}
                     </AppText>
+                    <Icon name="arrow-forward" size={22} color={colors.primary} />
                   </View>
-                  <Icon name="arrow-forward" size={22} color={colors.primary} />
+                  <AppText variant="small" tone="secondary">
+                    {t(`modeChoice.descriptions.${mode}`)}
+                  </AppText>
                 </View>
               </Panel>
             </Touchable>

@@ -39,6 +39,7 @@ export function ParticipantRow({ participant, participants, autoFocus }: Partici
     blankMessage: t("participants.blankName"),
     onSave: (text) => draft.update((value) => renameParticipant(value, participant.id, text)),
   });
+  const validBorderClass = isFocused ? "border-primary" : "border-controlBorder";
   const index = participants.indexOf(participant);
   const name = isBlank(participant.name)
     ? t("participants.unnamed", { number: index + 1 })
@@ -56,7 +57,7 @@ export function ParticipantRow({ participant, participants, autoFocus }: Partici
   return (
     <View className="gap-1">
       <View
-        className={`rounded-field border bg-surface p-1 ${isLargeText ? "" : "flex-row"} ${isFocused ? "border-primary" : "border-controlBorder"}`}
+        className={`rounded-field border bg-surface p-1 ${isLargeText ? "" : "flex-row"} ${errorMessage === undefined ? validBorderClass : "border-danger"}`}
       >
         <View className={`flex-row items-center gap-2 pl-1.5 ${isLargeText ? "" : "flex-1"}`}>
           <ParticipantAvatar participant={participant} isSmall={isCompact && !isLargeText} />

@@ -29,7 +29,9 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
   const isCollective = useIsCollective();
   // A small phone has room for the turn bar or the indicator, not for both.
   const hasIndicatorRow = !isTablet && !(isShort && isCollective);
-  const phoneHelpClass = isLargeText ? "shrink" : "max-w-[92px]";
+  // On a small phone the search results need the header's height.
+  const isHidden = isKeyboardVisible && isShort && isCardStep(step);
+  const phoneHelpClass = isCompact && !isLargeText ? "max-w-[92px]" : "shrink";
   const stepCounter = t("session.stepCounter", { step });
   const phaseName = t(`phases.${step}`);
   useAnnouncement(`${stepCounter}: ${phaseName}`);
@@ -43,10 +45,10 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
     </View>
   );
   return (
-    <ContentColumn width="wide" className="gap-1 pb-1 pt-2">
-      <View className={`flex-row items-center ${isCompact ? "-mx-2 gap-1.5" : "gap-2"}`}>
+    <ContentColumn width="wide" className={`gap-1 pb-1 pt-2 ${isHidden ? "hidden" : "flex"}`}>
+      <View className={`flex-row items-center gap-1.5 ${isCompact ? "-mx-2" : "mx-0"}`}>
         <IconButton label={t("common.back")} icon="chevron-back" onPress={navigation.goBack} />
-        <View className="flex-1">{!isLargeText && stepLabel}</View>
+        <View className={isCompact ? "flex-1" : "min-w-[112px] flex-1"}>{!isLargeText && stepLabel}</View>
         {isTablet && (
           <View className="w-[42%]">
             <StepProgress step={step} />
@@ -58,7 +60,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
         <IconButton label={t("common.close")} icon="close" onPress={navigation.exitToHome} />
       </View>
       {isLargeText && stepLabel}
-      {/* On a small phone the keyboard leaves no room for more than the first row. */}
+      {/* On a phone the keyboard leaves no room for more than the first row. */}
       <View className={isKeyboardVisible && !isTablet ? "hidden" : "flex gap-1"}>
         {hasIndicatorRow && <StepProgress step={step} />}
         {isCardStep(step) && <TurnBar />}

@@ -64,9 +64,17 @@ export function StepScreen({ navigation }: { navigation: SessionNavigation }): R
       />
       {removalConfirmation && (
         <ConfirmDialog
-          title={t("session.removeTextTitle")}
+          title={t(
+            removalConfirmation.kind === "remove" ? "session.removeTextTitle" : "session.replaceTextTitle",
+          )}
           body={t("session.removeTextBody")}
-          actions={[{ label: t("common.remove"), variant: "danger", onPress: removalConfirmation.onConfirm }]}
+          actions={[
+            {
+              label: t(removalConfirmation.kind === "remove" ? "common.remove" : "common.replace"),
+              variant: "danger",
+              onPress: removalConfirmation.onConfirm,
+            },
+          ]}
           cancelLabel={t("common.keep")}
           onCancel={removalConfirmation.onCancel}
         />

@@ -7,6 +7,7 @@ import {
   exceedsSelectionLimit,
   getRemovedSelections,
   hasTypedText,
+  isCardSelected,
   removeSelection,
   toggleSelection,
   triggersUrgentCareNotice,
@@ -17,26 +18,28 @@ import { useStores } from "@/store/stores-provider";
 
 export type StepNotice = "limit" | "urgentCare";
 
+type ChangeKind = "remove" | "replace";
+
 interface CardSelection {
   toggleCard: (card: Card) => void;
   requestSelectionRemoval: (selection: Selection) => void;
   notice?: StepNotice;
   /** Set while a change that would remove typed text waits for an answer. */
-  removalConfirmation?: { onConfirm: () => void; onCancel: () => void };
+  removalConfirmation?: { kind: ChangeKind; onConfirm: () => void; onCancel: () => void };
 }
 
 export function useCardSelection(positionKey: string | undefined): CardSelection {
   const { draft } = useStores();
   const [notice, setNotice] = useState<StepNotice>();
-  const [pendingChange, setPendingChange] = useState<{ apply: () => void }>();
+  const [pendingChange, setPendingChange] = useState<{ kind: ChangeKind; apply: () => void }>();
   const [noticePositionKey, setNoticePositionKey] = useState(positionKey);
   if (noticePositionKey !== positionKey) {
     setNoticePositionKey(positionKey);
     setNotice(undefined);
   }
 
-  const requestChange = useCallback((removedSelections: Selection[], apply: () => void) => {
-    if (removedSelections.some(hasTypedText)) setPendingChange({ apply });
+  const requestChange = useCallback((kind: ChangeKind, removedSelections: Selection[], apply: () => void) => {
+    if (removedSelections.some(hasTypedText)) setPendingChange({ kind, apply });
     else apply();
   }, []);
 
@@ -47,7 +50,8 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
       const { value } = draft.getState();
       if (value === null) return;
       if (exceedsSelectionLimit(value, card.id)) return setNotice("limit");
-      requestChange(getRemovedSelections(value, card.id), () => {
+      const kind = isCardSelected(value, card.id) ? "remove" : "replace";
+      requestChange(kind, getRemovedSelections(value, card.id), () => {
         triggerHaptic();
         setNotice(triggersUrgentCareNotice(value, card) ? "urgentCare" : undefined);
         draft.update((current) => toggleSelection(current, card, createSelectionIdentity()));
@@ -57,7 +61,7 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
   );
 
   function requestSelectionRemoval(selection: Selection): void {
-    requestChange([selection], () => {
+    requestChange("remove", [selection], () => {
       setNotice(undefined);
       draft.update((current) => removeSelection(current, selection.id));
     });
@@ -68,6 +72,7 @@ export function useCardSelection(positionKey: string | undefined): CardSelection
     requestSelectionRemoval,
     notice,
     removalConfirmation: pendingChange && {
+      kind: pendingChange.kind,
       onCancel: () => setPendingChange(undefined),
       onConfirm() {
         setPendingChange(undefined);

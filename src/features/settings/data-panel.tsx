@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 
 import { useAsyncAction } from "@/components/hooks/use-async-action";
 import { Notice } from "@/components/notice";
@@ -18,6 +19,14 @@ export function DataPanel(): ReactElement {
     setOmissions(undefined);
     setOmissions(await shareExport(stores));
   });
+  const { unreadableSessionCount = 0, hasUnreadableDraftOrPins } = omissions ?? {};
+  const problemMessage = [
+    exporting.hasFailed && t("export.failed"),
+    unreadableSessionCount > 0 && t("export.missingSessions", { count: unreadableSessionCount }),
+    hasUnreadableDraftOrPins && t("export.missingOther"),
+  ]
+    .filter(Boolean)
+    .join(" ");
   return (
     <Panel className="gap-0.5 p-1">
       <SettingsRow
@@ -27,11 +36,11 @@ export function DataPanel(): ReactElement {
         isBusy={exporting.isRunning}
         onPress={exporting.run}
       />
-      {exporting.hasFailed && <Notice message={t("export.failed")} />}
-      {omissions !== undefined && omissions.unreadableSessionCount > 0 && (
-        <Notice message={t("export.missingSessions", { count: omissions.unreadableSessionCount })} />
+      {problemMessage !== "" && (
+        <View className="px-2">
+          <Notice message={problemMessage} />
+        </View>
       )}
-      {omissions?.hasUnreadableDraftOrPins && <Notice message={t("export.missingOther")} />}
       <SettingsRow
         label={t("restore.title")}
         hint={t("restore.hint")}

@@ -1,5 +1,6 @@
 import { useCalendars } from "expo-localization";
 import { type ReactElement, useState } from "react";
+import { View } from "react-native";
 import { useStore } from "zustand";
 
 import { Panel } from "@/components/panel";
@@ -30,7 +31,11 @@ export function RemindersPanel(): ReactElement {
         isOn={enabled}
         onChange={(isOn) => void reminders.update({ enabled: isOn })}
       />
-      {problem !== null && <ReminderProblemNotice problem={problem} />}
+      {problem !== null && (
+        <View className="px-2 pb-1">
+          <ReminderProblemNotice problem={problem} />
+        </View>
+      )}
       <WeekdayPicker
         weekdays={weekdays}
         onChange={(chosenWeekdays) => void reminders.update({ weekdays: chosenWeekdays })}

@@ -34,10 +34,8 @@ export function RestoreStatus({ state }: { state: RestoreState }): ReactElement 
       );
     case "checking":
       return <LoadingIndicator label={t("restore.checking")} />;
-    case "rejected": {
-      const cause = t(`restore.errors.${state.error.code}`, { location: state.error.location });
-      return <Notice message={`${cause} ${t("restore.unchanged")}`} />;
-    }
+    case "rejected":
+      return <Rejection {...state} />;
     case "preview":
       return <RestorePreview plan={state.plan} />;
     case "restoring": {
@@ -63,6 +61,23 @@ export function RestoreStatus({ state }: { state: RestoreState }): ReactElement 
         />
       );
   }
+}
+
+function Rejection({ error }: Extract<RestoreState, { stage: "rejected" }>): ReactElement {
+  const { t } = useTranslator();
+  return (
+    <>
+      <Notice message={`${t(`restore.errors.${error.code}`)} ${t("restore.unchanged")}`} />
+      {error.location !== "" && (
+        <Panel className="gap-2 p-4">
+          <AppText tone="secondary">{t("restore.exportAgain")}</AppText>
+          <AppText selectable variant="small" tone="muted">
+            {t("restore.location", { location: error.location })}
+          </AppText>
+        </Panel>
+      )}
+    </>
+  );
 }
 
 function RestorePreview({ plan }: { plan: RestorePlan }): ReactElement {

@@ -1,9 +1,10 @@
 import { type ReactElement, useMemo, useRef, useState } from "react";
-import type { View } from "react-native";
+import { View } from "react-native";
 
 import { Button } from "@/components/button";
 import { ChipGroup } from "@/components/chip-group";
 import { useAsyncAction } from "@/components/hooks/use-async-action";
+import { InfoRow } from "@/components/info-row";
 import { Notice } from "@/components/notice";
 import { Panel } from "@/components/panel";
 import { ScreenFrame } from "@/components/screen/screen-frame";
@@ -79,6 +80,9 @@ export function SharePreview({ session, localDate }: SharePreviewProps): ReactEl
           />
         </Panel>
       )}
+      <View className="px-1">
+        <InfoRow icon="eye-outline" body={t("share.privacy")} />
+      </View>
     </>
   );
   return (
