@@ -9,6 +9,8 @@ import { Panel } from "@/components/panel";
 import { useTranslator } from "@/i18n/use-translator";
 import { useStores } from "@/store/stores-provider";
 
+/** The longest number stays on one line of a 320-point screen, so that no part of it looks complete. */
+const MAX_NUMBER_FONT_SCALE = 1.25;
 const NO_BREAK_SPACE = "\u00A0";
 
 interface PhoneNumberPanelProps {
@@ -39,7 +41,12 @@ export function PhoneNumberPanel({
       )}
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         {/* The number takes the spare width; a button that wraps onto its own line fills that line. */}
-        <AppText selectable variant="title" className="grow-[100]">
+        <AppText
+          selectable
+          variant="title"
+          className="grow-[100]"
+          maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
+        >
           {phoneNumber}
         </AppText>
         <View className="grow">
