@@ -24,7 +24,7 @@ export default function HomeScreen(): ReactElement {
   const hasSessions = useHistory(({ sessionKeys }) => sessionKeys.length > 0);
   const isEmpty = !hasDraft && !hasSessions;
   const orb = <Orb size={ORB_DIAMETERS[sizeClass]} />;
-  const invitation = (
+  const startSection = (
     <>
       {orb}
       <ScreenTitle title={t(hasDraft ? "home.draftTitle" : "home.title")} isCentered />
@@ -39,7 +39,7 @@ export default function HomeScreen(): ReactElement {
       <ScreenBody header={<BrandHeader />} width={hasTwoColumns ? "split" : "narrow"} isCentered={isTablet}>
         <ReadProblemNotice />
         <View className={hasTwoColumns ? "flex-row items-center gap-12" : "gap-4"}>
-          <View className={columnClass}>{isEmpty ? orb : invitation}</View>
+          <View className={columnClass}>{isEmpty ? orb : startSection}</View>
           {isEmpty && (
             <View className={columnClass}>
               <Welcome />

@@ -17,16 +17,23 @@ export function ReadProblemNotice(): ReactElement | null {
   const hasKeyListFailed = useHistory((history) => history.hasKeyListFailed);
   const hasDocumentProblem = useSomeDocumentMatches(({ readProblem }) => readProblem !== null);
   const canDiscard = useSomeDocumentMatches(({ readProblem }) => readProblem === "failed");
-  const dismissedMessage = useStore(stores.dismissedMessage);
+  const dismissedSessionCount = useStore(stores.dismissedSessionCount);
+  // Any other problem blocks saving or hides all history, so its dismissal applies to this screen only.
+  const [isDismissedHere, setIsDismissedHere] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const message = [
-    (hasDocumentProblem || hasKeyListFailed) && t("storage.readProblem"),
-    unreadableCount > 0 && t("storage.unreadableSessions", { count: unreadableCount }),
+    (hasDocumentProblem || hasKeyListFailed) && !isDismissedHere && t("storage.readProblem"),
+    unreadableCount > dismissedSessionCount && t("storage.unreadableSessions", { count: unreadableCount }),
   ]
     .filter(Boolean)
     .join(" ");
-  if (message === "" || message === dismissedMessage) return null;
+  if (message === "") return null;
+
+  function dismissMessage(): void {
+    setIsDismissedHere(hasDocumentProblem || hasKeyListFailed);
+    stores.dismissedSessionCount.setState(unreadableCount);
+  }
 
   function discardUnreadableValues(): void {
     setIsConfirmingDiscard(false);
@@ -43,7 +50,7 @@ export function ReadProblemNotice(): ReactElement | null {
             onPress={() => setIsConfirmingDiscard(true)}
           />
         )}
-        <TextButton label={t("storage.dismiss")} onPress={() => stores.dismissedMessage.setState(message)} />
+        <TextButton label={t("storage.dismiss")} onPress={dismissMessage} />
         <TextButton label={t("common.retry")} onPress={() => void retryAllReads(stores)} />
       </Notice>
       {isConfirmingDiscard && (

@@ -20,8 +20,8 @@ export interface Stores {
   pins: PinsStore;
   reminders: RemindersStore;
   history: HistoryStore;
-  /** The read problem message that the user dismissed. It is not stored, so it returns at the next launch. */
-  dismissedMessage: StoreApi<string | null>;
+  /** The number of unreadable sessions whose message the user dismissed. It lasts until the next launch. */
+  dismissedSessionCount: StoreApi<number>;
 }
 
 export function createStores(services: Services): Stores {
@@ -37,6 +37,6 @@ export function createStores(services: Services): Stores {
     draft: createDraftStore(storageContext, history),
     pins: createPinsStore(storageContext),
     reminders: createRemindersStore(storageContext, services.notifier, preferences),
-    dismissedMessage: createStore<string | null>(() => null),
+    dismissedSessionCount: createStore(() => 0),
   };
 }

@@ -95,6 +95,10 @@ export function createRemindersStore(
     );
   }
 
+  store.subscribe(({ readProblem }) => {
+    if (readProblem !== "failed") clearProblem("readFailed");
+  });
+
   return {
     ...store,
     problem,
@@ -111,9 +115,10 @@ export function createRemindersStore(
     async reschedule() {
       // After a failed read the settings are unknown, so the scheduled notifications stay as they are.
       if (store.getState().readProblem === "failed") return;
-      clearProblem("readFailed");
-      // No user is watching, so a failure keeps `enabled` and the next reschedule tries again.
-      await applySettings(() => problem.setState("scheduleFailed"));
+      // Not user-initiated, so a failure keeps `enabled` and the next reschedule tries again.
+      await applySettings(() => {
+        if (store.getState().value.enabled) problem.setState("scheduleFailed");
+      });
     },
     cancelNotifications() {
       setSettings({ enabled: false });

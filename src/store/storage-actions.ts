@@ -65,7 +65,8 @@ async function removeUserData(stores: Stores): Promise<void> {
   }
 }
 
-async function clearStorageAndStores({ services, draft, pins, reminders, history }: Stores): Promise<void> {
+async function clearStorageAndStores(stores: Stores): Promise<void> {
+  const { services, draft, pins, reminders, history } = stores;
   try {
     const keys = await services.storage.listKeys();
     await services.storage.removeMany(keys.filter((key) => key !== DOCUMENT_KEYS.preferences));
@@ -73,6 +74,7 @@ async function clearStorageAndStores({ services, draft, pins, reminders, history
     // Resetting inside the write queue's task turns the autosaves queued behind it into no-ops.
     for (const store of [draft, pins, reminders, history]) store.reset();
     reminders.problem.setState(null);
+    stores.dismissedSessionCount.setState(0);
   }
 }
 

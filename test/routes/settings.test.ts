@@ -139,6 +139,14 @@ describe("reminders", () => {
     expect(notifier.scheduled).toEqual([]);
   });
 
+  test("Retry after a failed schedule turns them on", async () => {
+    const { notifier } = await openRoute("/settings");
+    notifier.failSchedule();
+    await toggleReminders();
+    await pressButton("Retry");
+    expect(notifier.scheduled).toMatchObject([{ weekday: 1 }]);
+  });
+
   test("a language change translates the notifications and their channel", async () => {
     const { notifier } = await openRoute("/settings", { reminders: { enabled: true } });
     await pressRadio("Italiano");

@@ -45,7 +45,7 @@ test("Retry after a failed read shows the data", async () => {
   expect(getButton("Continue")).toBeOnTheScreen();
 });
 
-test("Not now hides the message on every screen", async () => {
+test("Not now hides an unreadable session’s message on every screen", async () => {
   await openRouteWithUnreadableKey("/", ALL_DATA, SESSION_KEY);
   await pressButton("Not now");
   await pressTab("History");
@@ -80,4 +80,13 @@ test("a draft whose read failed is replaced only after a question", async () => 
   await pressDialogButton("Discard and start new");
   await pressButton(/^Individual\./);
   expect(getStoredValue(services, "draft").title).toBe("");
+});
+
+test("Not now on Home leaves a failed document's Retry in Settings", async () => {
+  const services = createServices();
+  services.storage.failReads((key) => key === "pins");
+  await launchApp(services);
+  await pressButton("Not now");
+  await pressTab("Settings");
+  expect(getButton("Retry")).toBeOnTheScreen();
 });

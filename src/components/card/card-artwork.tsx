@@ -9,7 +9,7 @@ import { GradientFill } from "./gradient-fill";
 import { Motif } from "./motif";
 
 /** Below this height the disc takes a larger share, so that its glyph stays legible. */
-const LOW_HEIGHT = 70;
+const COMPACT_HEIGHT_THRESHOLD = 70;
 const MAX_DISC_SIZE = 124;
 
 export interface Artwork {
@@ -30,7 +30,10 @@ export const CardArtwork = memo(function CardArtwork({
   order,
   height,
 }: CardArtworkProps): ReactElement {
-  const discSize = Math.min(Math.round(height * (height < LOW_HEIGHT ? 0.78 : 0.62)), MAX_DISC_SIZE);
+  const discSize = Math.min(
+    Math.round(height * (height < COMPACT_HEIGHT_THRESHOLD ? 0.78 : 0.62)),
+    MAX_DISC_SIZE,
+  );
   return (
     <View
       aria-hidden

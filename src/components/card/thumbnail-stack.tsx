@@ -10,7 +10,7 @@ interface ThumbnailStackProps {
   overlap: number;
 }
 
-/** Decorative thumbnails, spread like a hand of cards. */
+/** Decorative thumbnails, spread at alternating angles. */
 export function ThumbnailStack({ cardIds, size, overlap }: ThumbnailStackProps): ReactElement {
   return (
     <View aria-hidden className="flex-row justify-center">

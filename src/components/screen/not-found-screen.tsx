@@ -9,7 +9,7 @@ import { ScreenBody } from "./screen-body";
 import { ScreenFrame } from "./screen-frame";
 
 interface NotFoundScreenProps {
-  /** The defaults describe a link that leads nowhere. */
+  /** The defaults describe an unmatched route. */
   title?: string;
   body?: string;
 }

@@ -26,6 +26,15 @@ export function ReminderProblemNotice({ problem }: { problem: ReminderProblem })
           <TextButton label={t("common.retry")} onPress={() => void retryAllReads(stores)} />
         </Notice>
       );
+    case "scheduleFailed":
+      return (
+        <Notice message={message}>
+          <TextButton
+            label={t("common.retry")}
+            onPress={() => void stores.reminders.update({ enabled: true })}
+          />
+        </Notice>
+      );
     default:
       return <Notice message={message} />;
   }

@@ -24,7 +24,7 @@ const ROLES =
 
 const MIN_BOTTOM_MARGIN = 12;
 /** The bar is this much wider than the content on each side. */
-const OVERHANG = 10;
+const HORIZONTAL_OUTSET = 10;
 
 /** A pill that overlaps the content by half its height. With large text its labels take two rows. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
@@ -36,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       collapsable={false}
       className="-mt-8 flex-row flex-wrap self-center rounded-[32px] border border-surfaceSelected bg-surfaceRaised p-1"
       style={{
-        width: contentWidth + 2 * OVERHANG,
+        width: contentWidth + 2 * HORIZONTAL_OUTSET,
         marginBottom: Math.max(insets.bottom, MIN_BOTTOM_MARGIN),
       }}
     >

@@ -171,6 +171,15 @@ describe("with reminders on", () => {
     expect(getStatus()).toEqual({ enabled: true, problem: null, scheduled: ["1 09:00", "4 09:00"] });
   });
 
+  test("a successful retry stops reporting the failed read", async () => {
+    stores.services.storage.failReads((key) => key === "reminders");
+    stores = await launchStores(stores.services);
+    await stores.reminders.update({ weekdays: [3] });
+    stores.services.storage.clearFailures();
+    await stores.reminders.retry();
+    expect(stores.reminders.problem.getState()).toBeNull();
+  });
+
   test("a launch that cannot read the settings leaves the notifications", async () => {
     stores.services.storage.failReads((key) => key === "reminders");
     await (await launchStores(stores.services)).reminders.reschedule();
