@@ -10,6 +10,7 @@ import { Button, type ButtonProps } from "./button";
 
 const MAX_WIDTH = 420;
 const MARGIN = 16;
+const RADIUS = 28;
 
 interface ConfirmDialogProps {
   title: string;
@@ -52,10 +53,13 @@ export function ConfirmDialog({
       <Modal
         visible
         overlayAccessibilityLabel={t("common.closeDialog")}
-        contentContainerStyle={{ alignSelf: "center", ...size }}
+        contentContainerStyle={{ alignSelf: "center", borderRadius: RADIUS, ...size }}
         onDismiss={onCancel}
       >
-        <View className="shrink overflow-hidden rounded-[28px] border border-surfaceSelected bg-surfaceRaised">
+        <View
+          className="shrink overflow-hidden border border-surfaceSelected bg-surfaceRaised"
+          style={{ borderRadius: RADIUS }}
+        >
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerClassName="gap-2 p-5">
             <AppText role="heading" variant="title">
               {title}

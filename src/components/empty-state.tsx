@@ -18,16 +18,19 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactElement {
   useAnnouncement(title);
-  const isLarge = useLayout().sizeClass === "tablet";
+  const { sizeClass } = useLayout();
+  const isLarge = sizeClass === "tablet";
   return (
     <View
       className={`w-full items-center gap-2 self-center px-2 ${isLarge ? "max-w-[520px] py-20" : "max-w-[360px] py-6"}`}
     >
-      <View className="mb-2 rounded-pill bg-primary/5 p-3">
-        <View className="rounded-pill bg-primary/10 p-5">
-          <Icon name={icon} size={isLarge ? 56 : 32} color={colors.primary} />
+      {sizeClass !== "short" && (
+        <View className="mb-2 rounded-pill bg-primary/5 p-3">
+          <View className="rounded-pill bg-primary/10 p-5">
+            <Icon name={icon} size={isLarge ? 56 : 32} color={colors.primary} />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" variant={isLarge ? "title" : "heading"} className="text-center">
         {title}
       </AppText>

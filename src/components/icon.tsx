@@ -13,5 +13,5 @@ interface IconProps {
 
 /** Always decorative: the control around it carries the accessible name. */
 export function Icon({ name, size = 20, color = colors.text }: IconProps): ReactElement {
-  return <Ionicons name={name} size={size} color={color} aria-hidden />;
+  return <Ionicons name={name} size={size} color={color} style={{ lineHeight: size }} aria-hidden />;
 }

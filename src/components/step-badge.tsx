@@ -10,11 +10,11 @@ import { AppText } from "./app-text";
 interface StepBadgeProps {
   step: Step;
   size: number;
-  isUpcoming?: boolean;
+  isMuted?: boolean;
   hasHalo?: boolean;
 }
 
-export function StepBadge({ step, size, isUpcoming = false, hasHalo = false }: StepBadgeProps): ReactElement {
+export function StepBadge({ step, size, isMuted = false, hasHalo = false }: StepBadgeProps): ReactElement {
   const { deep } = hues[STEP_HUES[step]];
   return (
     <View
@@ -26,13 +26,13 @@ export function StepBadge({ step, size, isUpcoming = false, hasHalo = false }: S
         style={{
           width: size,
           height: size,
-          backgroundColor: isUpcoming ? colors.surface : deep,
-          borderColor: isUpcoming ? colors.figure : deep,
+          backgroundColor: isMuted ? colors.surface : deep,
+          borderColor: isMuted ? colors.figure : deep,
         }}
       >
         <AppText
           variant={size < 28 ? "caption" : "button"}
-          tone={isUpcoming ? "muted" : "onPrimary"}
+          tone={isMuted ? "muted" : "onPrimary"}
           allowFontScaling={false}
         >
           {step}

@@ -63,8 +63,8 @@ export const en = {
     disclaimer: "Sentiero is not a substitute for medical, psychological or emergency care.",
     crisisTitle: "If you are in danger or in crisis",
     crisisNotice: "Contact your local emergency services now.",
-    privacyTitle: "Only on this phone",
-    privacy: "No account, and nothing is sent anywhere. Phone backups do not include your sessions.",
+    privacyTitle: "Only on this device",
+    privacy: "No account, and nothing is sent anywhere. Device backups do not include your sessions.",
     acknowledge: "I understand",
   },
   help: {
@@ -81,6 +81,7 @@ export const en = {
       "Sentiero has no numbers for your region. Call your local emergency number, or ask someone nearby to call for you.",
     region: "Show numbers for",
     otherRegion: "Somewhere else",
+    headerLink: "Need help?",
   },
   home: {
     emptyTitle: "Name it, and see what you need",
@@ -109,7 +110,7 @@ export const en = {
     title: "Who is this moment for?",
     descriptions: {
       individual: "A private session, at your own pace.",
-      collective: "Two to eight people, one situation. Pass the phone and take turns.",
+      collective: "Two to eight people, one situation. Pass the device and take turns.",
     },
   },
   participants: {
@@ -170,9 +171,9 @@ export const en = {
     phraseLabel: "Your phrase",
     phrasePlaceholder: "What would you tell a friend?",
     blankPhrase: "Write a few words, or go back and choose a phrase.",
-    exitTitle: "Hand the phone back",
-    exitBody: "The next screen shows private sessions. Please return the phone to its owner first.",
-    exitConfirm: "It’s my phone",
+    exitTitle: "Hand the device back",
+    exitBody: "The next screen shows private sessions. Please return the device to its owner first.",
+    exitConfirm: "It’s my device",
     exitCancel: "Stay here",
     notices: {
       limit: "You can choose up to 5 cards. Remove one to add another.",
@@ -192,7 +193,7 @@ export const en = {
     phase: "%{step}. %{name}",
     save: "Save",
     saveFailed:
-      "The board couldn’t be saved. It is still here: check that the phone has free space, then retry.",
+      "The board couldn’t be saved. It is still here: check that the device has free space, then retry.",
     backToEdit: "Back to edit",
     missingCard: "Card no longer available",
     sharedTitle: "Common ground",
@@ -208,10 +209,10 @@ export const en = {
     nothingShared: "You each see this in your own way, and every view has a place here.",
     delete: "Delete session",
     deleteTitle: "Delete this session?",
-    deleteBody: "Its board and notes will be deleted from this phone. This can’t be undone.",
+    deleteBody: "Its board and notes will be deleted from this device. This can’t be undone.",
     deleteFailed: "The session couldn’t be deleted. Please try again.",
     notFoundTitle: "This session isn’t here",
-    notFoundBody: "It may have been deleted from this phone.",
+    notFoundBody: "It may have been deleted from this device.",
     loading: "Opening your board…",
   },
   saved: {
@@ -252,8 +253,8 @@ export const en = {
     filter: "Filter by mode",
     all: "All",
     empty: "No sessions yet.",
-    emptyBody: "The boards that you save will be here, and they stay on this phone.",
-    emptyMode: "None of this kind yet.",
+    emptyBody: "The boards that you save will be here, and they stay on this device.",
+    emptyMode: "No sessions of this kind.",
     noMatchTitle: "No sessions match",
     noMatchBody: "Search looks in titles and descriptions.",
     loading: "Loading earlier sessions…",
@@ -278,7 +279,7 @@ export const en = {
   },
   settings: {
     language: "Language",
-    data: "Your data stays on this phone",
+    data: "Your data stays on this device",
     care: "Care",
     version: "Sentiero %{version}",
     practice: "Practice",
@@ -294,7 +295,7 @@ export const en = {
     earlierMinute: "Five minutes earlier",
     period: "AM or PM",
     openSettings: "Open system settings",
-    openSettingsFailed: "Open your phone’s settings and look for Sentiero under Notifications.",
+    openSettingsFailed: "Open your device’s settings and look for Sentiero under Notifications.",
     presets: "Suggested times",
     problems: {
       permissionDenied:
@@ -307,7 +308,7 @@ export const en = {
   },
   export: {
     title: "Export data",
-    body: "Phone backups do not include this data. Anyone who gets the file can read it.",
+    body: "Device backups do not include this data. Anyone who gets the file can read it.",
     failed: "The export couldn’t be created. Please try again.",
     missingSessions: {
       one: "1 session couldn’t be read and is missing from the export.",
@@ -318,12 +319,12 @@ export const en = {
   },
   restore: {
     title: "Restore from an export",
-    hint: "Bring your sessions from another phone.",
+    hint: "Bring your sessions from another device.",
     body: "Choose a file made with “Export data”.",
     previewFirstTitle: "You see it first",
     previewFirst: "Sentiero checks the whole file and shows what it would add.",
     keepsDataTitle: "Nothing is deleted",
-    keepsData: "The sessions and pinned cards on this phone stay as they are.",
+    keepsData: "The sessions and pinned cards on this device stay as they are.",
     choose: "Choose a file",
     chooseAnother: "Choose another file",
     checking: "Checking the file…",
@@ -335,22 +336,22 @@ export const en = {
       other: "%{count} of them replace sessions that couldn’t be read.",
     },
     existing: {
-      one: "1 session is already on this phone.",
-      other: "%{count} sessions are already on this phone.",
+      one: "1 session is already on this device.",
+      other: "%{count} sessions are already on this device.",
     },
     draftSkipped: "The file’s unfinished session is left out, because you already have one.",
     nothingNew: "Nothing new to add",
     action: "Restore",
     progress: "Restoring %{number} of %{total}…",
     doneTitle: "Restored",
-    doneBody: "The new data is now on this phone.",
+    doneBody: "The new data is now on this device.",
     writeFailed:
-      "The restore stopped before the end. Check that the phone has free space, then restore again to add the rest.",
+      "The restore stopped before the end. Check that the device has free space, then restore again to add the rest.",
     unchanged: "Nothing was changed.",
     errors: {
       tooLarge: "This file is larger than 100 MB, the most that Sentiero can restore.",
       unreadable:
-        "The file or this phone’s storage couldn’t be read. Save the file to this phone and try again.",
+        "The file or this device’s storage couldn’t be read. Save the file to this device and try again.",
       empty: "This file is empty.",
       truncated: "This file is incomplete or damaged. Copy it or export it again.",
       notAnExport: "This file is not a Sentiero export.",
@@ -366,7 +367,7 @@ export const en = {
   },
   deleteAll: {
     title: "Delete all data",
-    body: "This deletes every session, pinned card and reminder from this phone. Only your language stays. It can’t be undone.",
+    body: "This deletes every session, pinned card and reminder from this device. Only your language stays. It can’t be undone.",
     word: "DELETE",
     action: "Delete everything",
     label: "Type %{word} to confirm",
@@ -389,7 +390,7 @@ export const en = {
   },
   recovery: {
     title: "Something went wrong",
-    body: "This screen couldn’t be shown. Your sessions, and the one you were in, are still on this phone.",
+    body: "This screen couldn’t be shown. Your sessions, and the one you were in, are still on this device.",
     notFoundTitle: "This screen doesn’t exist",
     notFoundBody: "The link doesn’t lead anywhere in Sentiero.",
   },

@@ -65,8 +65,9 @@ export const es: Strings = {
     disclaimer: "Sentiero no sustituye la atención médica, psicológica ni de emergencia.",
     crisisTitle: "Si estás en peligro o en crisis",
     crisisNotice: "Llama ahora a los servicios de emergencia de tu zona.",
-    privacyTitle: "Solo en este teléfono",
-    privacy: "Sin cuenta y sin enviar nada. Las copias de seguridad del teléfono no incluyen tus sesiones.",
+    privacyTitle: "Solo en este dispositivo",
+    privacy:
+      "Sin cuenta y sin enviar nada. Las copias de seguridad del dispositivo no incluyen tus sesiones.",
     acknowledge: "Lo entiendo",
   },
   help: {
@@ -84,6 +85,7 @@ export const es: Strings = {
       "Sentiero no tiene números para tu región. Llama al número de emergencias de tu zona o pide a alguien cerca de ti que llame.",
     region: "Ver los números de",
     otherRegion: "Otro lugar",
+    headerLink: "Ayuda",
   },
   home: {
     emptyTitle: "Ponle nombre y descubre qué necesitas",
@@ -113,7 +115,7 @@ export const es: Strings = {
     title: "¿Para quién es este momento?",
     descriptions: {
       individual: "Una sesión privada, a tu ritmo.",
-      collective: "De dos a ocho personas y una situación. El teléfono pasa de mano en mano.",
+      collective: "De dos a ocho personas y una situación. El dispositivo pasa de mano en mano.",
     },
   },
   participants: {
@@ -174,10 +176,10 @@ export const es: Strings = {
     phraseLabel: "Tu frase",
     phrasePlaceholder: "¿Qué le dirías a una persona querida?",
     blankPhrase: "Escribe unas palabras, o vuelve atrás y elige una frase.",
-    exitTitle: "Devuelve el teléfono",
+    exitTitle: "Devuelve el dispositivo",
     exitBody:
-      "La siguiente pantalla muestra sesiones privadas. Antes, devuelve el teléfono a quien te lo prestó.",
-    exitConfirm: "Es mi teléfono",
+      "La siguiente pantalla muestra sesiones privadas. Antes, devuelve el dispositivo a quien te lo prestó.",
+    exitConfirm: "Es mi dispositivo",
     exitCancel: "Seguir aquí",
     notices: {
       limit: "Puedes elegir hasta 5 cartas. Quita una para añadir otra.",
@@ -197,7 +199,7 @@ export const es: Strings = {
     phase: "%{step}. %{name}",
     save: "Guardar",
     saveFailed:
-      "No se pudo guardar el tablero, pero no se ha perdido. Revisa que el teléfono tenga espacio libre e inténtalo de nuevo.",
+      "No se pudo guardar el tablero, pero no se ha perdido. Revisa que el dispositivo tenga espacio libre e inténtalo de nuevo.",
     backToEdit: "Volver a editar",
     missingCard: "Esta carta ya no está disponible",
     sharedTitle: "En común",
@@ -213,10 +215,10 @@ export const es: Strings = {
     nothingShared: "Cada persona lo ve a su manera, y aquí caben todas las miradas.",
     delete: "Borrar la sesión",
     deleteTitle: "¿Borrar esta sesión?",
-    deleteBody: "Su tablero y sus notas se borrarán de este teléfono. No se puede deshacer.",
+    deleteBody: "Su tablero y sus notas se borrarán de este dispositivo. No se puede deshacer.",
     deleteFailed: "No se pudo borrar la sesión. Inténtalo de nuevo.",
     notFoundTitle: "Esta sesión no está aquí",
-    notFoundBody: "Puede que se haya borrado de este teléfono.",
+    notFoundBody: "Puede que se haya borrado de este dispositivo.",
     loading: "Abriendo tu tablero…",
   },
   saved: {
@@ -258,7 +260,7 @@ export const es: Strings = {
     all: "Todas",
     empty: "Aún no hay sesiones.",
     emptyBody: "Aquí estarán los tableros que guardes, solo para ti.",
-    emptyMode: "Aún no hay de este tipo.",
+    emptyMode: "No hay sesiones de este tipo.",
     noMatchTitle: "Ninguna sesión coincide",
     noMatchBody: "Se busca en los títulos y las descripciones.",
     loading: "Cargando sesiones anteriores…",
@@ -283,7 +285,7 @@ export const es: Strings = {
   },
   settings: {
     language: "Idioma",
-    data: "Tus datos se quedan en este teléfono",
+    data: "Tus datos se quedan en este dispositivo",
     care: "Cuidado y seguridad",
     version: "Sentiero %{version}",
     practice: "Práctica",
@@ -299,7 +301,7 @@ export const es: Strings = {
     earlierMinute: "Cinco minutos antes",
     period: "Antes o después del mediodía",
     openSettings: "Abrir los ajustes del sistema",
-    openSettingsFailed: "Abre los ajustes del teléfono y busca Sentiero en Notificaciones.",
+    openSettingsFailed: "Abre los ajustes del dispositivo y busca Sentiero en Notificaciones.",
     presets: "Horas sugeridas",
     problems: {
       permissionDenied:
@@ -313,7 +315,7 @@ export const es: Strings = {
   },
   export: {
     title: "Exportar datos",
-    body: "Las copias de seguridad del teléfono no incluyen estos datos. Cualquiera que tenga el archivo puede leerlo.",
+    body: "Las copias de seguridad del dispositivo no incluyen estos datos. Cualquiera que tenga el archivo puede leerlo.",
     failed: "No se pudo crear la exportación. Inténtalo de nuevo.",
     missingSessions: {
       one: "1 sesión no se pudo leer y falta en la exportación.",
@@ -324,12 +326,12 @@ export const es: Strings = {
   },
   restore: {
     title: "Restaurar desde un archivo",
-    hint: "Trae tus sesiones de otro teléfono.",
+    hint: "Trae tus sesiones de otro dispositivo.",
     body: "Elige un archivo creado con «Exportar datos».",
     previewFirstTitle: "Primero, una vista previa",
     previewFirst: "Sentiero revisa todo el archivo y te muestra lo que añadiría.",
     keepsDataTitle: "No se borra nada",
-    keepsData: "Las sesiones y las cartas fijadas de este teléfono se quedan como están.",
+    keepsData: "Las sesiones y las cartas fijadas de este dispositivo se quedan como están.",
     choose: "Elegir un archivo",
     chooseAnother: "Elegir otro archivo",
     checking: "Revisando el archivo…",
@@ -341,22 +343,22 @@ export const es: Strings = {
       other: "%{count} reemplazan a sesiones que no se pudieron leer.",
     },
     existing: {
-      one: "1 sesión ya está en este teléfono.",
-      other: "%{count} sesiones ya están en este teléfono.",
+      one: "1 sesión ya está en este dispositivo.",
+      other: "%{count} sesiones ya están en este dispositivo.",
     },
     draftSkipped: "La sesión sin terminar del archivo queda fuera, porque ya tienes una.",
     nothingNew: "No hay nada nuevo que añadir",
     action: "Restaurar",
     progress: "Restaurando %{number} de %{total}…",
     doneTitle: "Datos restaurados",
-    doneBody: "Los datos nuevos ya están en este teléfono.",
+    doneBody: "Los datos nuevos ya están en este dispositivo.",
     writeFailed:
-      "La restauración se detuvo antes de terminar. Revisa que el teléfono tenga espacio libre y vuelve a restaurar para añadir el resto.",
+      "La restauración se detuvo antes de terminar. Revisa que el dispositivo tenga espacio libre y vuelve a restaurar para añadir el resto.",
     unchanged: "No se cambió nada.",
     errors: {
       tooLarge: "Este archivo supera los 100 MB, el máximo que Sentiero puede restaurar.",
       unreadable:
-        "No se pudo leer el archivo o el almacenamiento del teléfono. Guarda el archivo en este teléfono e inténtalo de nuevo.",
+        "No se pudo leer el archivo o el almacenamiento del dispositivo. Guarda el archivo en este dispositivo e inténtalo de nuevo.",
       empty: "Este archivo está vacío.",
       truncated: "Este archivo está incompleto o dañado. Cópialo o expórtalo de nuevo.",
       notAnExport: "Este archivo no es una exportación de Sentiero.",
@@ -374,7 +376,7 @@ export const es: Strings = {
   },
   deleteAll: {
     title: "Borrar todos los datos",
-    body: "Se borrarán de este teléfono todas las sesiones, las cartas fijadas y los recordatorios. Solo se conserva el idioma. No se puede deshacer.",
+    body: "Se borrarán de este dispositivo todas las sesiones, las cartas fijadas y los recordatorios. Solo se conserva el idioma. No se puede deshacer.",
     word: "BORRAR",
     action: "Borrar todo",
     label: "Escribe %{word} para confirmar",
@@ -393,11 +395,11 @@ export const es: Strings = {
     discardTitle: "¿Descartar lo que no se pudo leer?",
     discardBody:
       "Las cartas fijadas, los ajustes o la sesión sin terminar que no se pueden leer se reemplazarán para poder guardar nuevos cambios. Las sesiones completadas no cambian.",
-    discardAction: "Descartar datos",
+    discardAction: "Descartar",
   },
   recovery: {
     title: "Algo salió mal",
-    body: "No se pudo mostrar esta pantalla. Tus sesiones, también la que tenías en curso, siguen en este teléfono.",
+    body: "No se pudo mostrar esta pantalla. Tus sesiones, también la que tenías en curso, siguen en este dispositivo.",
     notFoundTitle: "Esta pantalla no existe",
     notFoundBody: "El enlace no lleva a ningún lugar de Sentiero.",
   },

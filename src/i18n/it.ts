@@ -65,8 +65,8 @@ export const it: Strings = {
     disclaimer: "Sentiero non sostituisce l’assistenza medica, psicologica o di emergenza.",
     crisisTitle: "Se sei in pericolo o in crisi",
     crisisNotice: "Chiama subito i servizi di emergenza della tua zona.",
-    privacyTitle: "Solo su questo telefono",
-    privacy: "Nessun account, e nulla viene inviato. I backup del telefono non includono le tue sessioni.",
+    privacyTitle: "Solo su questo dispositivo",
+    privacy: "Nessun account, e nulla viene inviato. I backup del dispositivo non includono le tue sessioni.",
     acknowledge: "Ho capito",
   },
   help: {
@@ -84,6 +84,7 @@ export const it: Strings = {
       "Sentiero non ha numeri per il tuo paese. Chiama il numero di emergenza locale, o chiedi a chi ti è vicino di farlo per te.",
     region: "Mostra i numeri per",
     otherRegion: "Altrove",
+    headerLink: "Serve aiuto?",
   },
   home: {
     emptyTitle: "Dai un nome a ciò che senti",
@@ -113,7 +114,7 @@ export const it: Strings = {
     title: "Per chi è questo momento?",
     descriptions: {
       individual: "Una sessione privata, con i tuoi tempi.",
-      collective: "Da due a otto persone, una situazione. Il telefono passa di mano in mano.",
+      collective: "Da due a otto persone, una situazione. Il dispositivo passa di mano in mano.",
     },
   },
   participants: {
@@ -140,7 +141,7 @@ export const it: Strings = {
     titleLabel: "Un titolo",
     titlePlaceholder: "Bastano poche parole",
     blankTitle: "Scrivi qualche parola o scegli un suggerimento.",
-    descriptionLabel: "Qualche dettaglio (facoltativo)",
+    descriptionLabel: "Dettagli (facoltativi)",
     descriptionPlaceholder: "Che cosa è successo, quando, e chi c’era?",
     suggestions: {
       work: "Lavoro",
@@ -174,10 +175,10 @@ export const it: Strings = {
     phraseLabel: "La tua frase",
     phrasePlaceholder: "Che cosa diresti a una persona cara?",
     blankPhrase: "Scrivi qualche parola, oppure torna indietro e scegli una frase.",
-    exitTitle: "Restituisci il telefono",
+    exitTitle: "Restituisci il dispositivo",
     exitBody:
-      "La prossima schermata mostra sessioni private. Prima restituisci il telefono alla persona a cui appartiene.",
-    exitConfirm: "È il mio telefono",
+      "La prossima schermata mostra sessioni private. Prima restituisci il dispositivo alla persona a cui appartiene.",
+    exitConfirm: "È il mio dispositivo",
     exitCancel: "Resta qui",
     notices: {
       limit: "Puoi scegliere fino a 5 carte. Togline una per aggiungerne un’altra.",
@@ -197,7 +198,7 @@ export const it: Strings = {
     phase: "%{step}. %{name}",
     save: "Salva",
     saveFailed:
-      "Non è stato possibile salvare la bacheca. È ancora qui: controlla che il telefono abbia spazio libero e riprova.",
+      "Non è stato possibile salvare la bacheca. È ancora qui: controlla che il dispositivo abbia spazio libero e riprova.",
     backToEdit: "Modifica",
     missingCard: "Carta non più disponibile",
     sharedTitle: "In comune",
@@ -213,10 +214,10 @@ export const it: Strings = {
     nothingShared: "Ogni persona la vede a modo suo, e qui c’è posto per ogni sguardo.",
     delete: "Elimina la sessione",
     deleteTitle: "Eliminare questa sessione?",
-    deleteBody: "La bacheca e le note saranno eliminate da questo telefono. L’operazione è definitiva.",
+    deleteBody: "La bacheca e le note saranno eliminate da questo dispositivo. L’operazione è definitiva.",
     deleteFailed: "Non è stato possibile eliminare la sessione. Riprova.",
     notFoundTitle: "Questa sessione non c’è",
-    notFoundBody: "Forse è stata eliminata da questo telefono.",
+    notFoundBody: "Forse è stata eliminata da questo dispositivo.",
     loading: "Apertura della bacheca…",
   },
   saved: {
@@ -258,7 +259,7 @@ export const it: Strings = {
     all: "Tutte",
     empty: "Ancora nessuna sessione.",
     emptyBody: "Le bacheche che salvi saranno qui, solo per te.",
-    emptyMode: "Nessuna di questo tipo.",
+    emptyMode: "Nessuna sessione di questo tipo.",
     noMatchTitle: "Nessuna sessione trovata",
     noMatchBody: "La ricerca considera titoli e descrizioni.",
     loading: "Caricamento delle sessioni precedenti…",
@@ -283,7 +284,7 @@ export const it: Strings = {
   },
   settings: {
     language: "Lingua",
-    data: "I tuoi dati restano su questo telefono",
+    data: "I tuoi dati restano su questo dispositivo",
     care: "Benessere e sicurezza",
     version: "Sentiero %{version}",
     practice: "Pratica",
@@ -299,7 +300,7 @@ export const it: Strings = {
     earlierMinute: "Cinque minuti prima",
     period: "Prima o dopo mezzogiorno",
     openSettings: "Apri le impostazioni di sistema",
-    openSettingsFailed: "Apri le impostazioni del telefono e cerca Sentiero in Notifiche.",
+    openSettingsFailed: "Apri le impostazioni del dispositivo e cerca Sentiero in Notifiche.",
     presets: "Orari suggeriti",
     problems: {
       permissionDenied:
@@ -313,7 +314,7 @@ export const it: Strings = {
   },
   export: {
     title: "Esporta i dati",
-    body: "I backup del telefono non includono questi dati. Chiunque abbia il file può leggerlo.",
+    body: "I backup del dispositivo non includono questi dati. Chiunque abbia il file può leggerlo.",
     failed: "Non è stato possibile creare l’esportazione. Riprova.",
     missingSessions: {
       one: "1 sessione non è leggibile e manca nell’esportazione.",
@@ -323,12 +324,12 @@ export const it: Strings = {
   },
   restore: {
     title: "Ripristina da un file",
-    hint: "Porta qui le sessioni da un altro telefono.",
+    hint: "Porta qui le sessioni da un altro dispositivo.",
     body: "Scegli un file creato con «Esporta i dati».",
     previewFirstTitle: "Prima un’anteprima",
     previewFirst: "Sentiero controlla tutto il file e ti mostra che cosa aggiungerebbe.",
     keepsDataTitle: "Nulla viene eliminato",
-    keepsData: "Le sessioni e le carte fissate su questo telefono restano come sono.",
+    keepsData: "Le sessioni e le carte fissate su questo dispositivo restano come sono.",
     choose: "Scegli un file",
     chooseAnother: "Scegli un altro file",
     checking: "Verifica del file…",
@@ -340,22 +341,22 @@ export const it: Strings = {
       other: "%{count} sostituiscono sessioni non leggibili.",
     },
     existing: {
-      one: "1 sessione è già su questo telefono.",
-      other: "%{count} sessioni sono già su questo telefono.",
+      one: "1 sessione è già su questo dispositivo.",
+      other: "%{count} sessioni sono già su questo dispositivo.",
     },
     draftSkipped: "La sessione in sospeso del file resta fuori, perché ne hai già una.",
     nothingNew: "Niente di nuovo da aggiungere",
     action: "Ripristina",
     progress: "Ripristino in corso: %{number} di %{total}…",
     doneTitle: "Dati ripristinati",
-    doneBody: "I nuovi dati sono ora su questo telefono.",
+    doneBody: "I nuovi dati sono ora su questo dispositivo.",
     writeFailed:
-      "Il ripristino si è fermato prima della fine. Controlla che il telefono abbia spazio libero, poi ripristina di nuovo per aggiungere il resto.",
+      "Il ripristino si è fermato prima della fine. Controlla che il dispositivo abbia spazio libero, poi ripristina di nuovo per aggiungere il resto.",
     unchanged: "Nulla è stato modificato.",
     errors: {
       tooLarge: "Questo file supera i 100 MB, il massimo che Sentiero può ripristinare.",
       unreadable:
-        "Non è stato possibile leggere il file o la memoria del telefono. Salva il file su questo telefono e riprova.",
+        "Non è stato possibile leggere il file o la memoria del dispositivo. Salva il file su questo dispositivo e riprova.",
       empty: "Questo file è vuoto.",
       truncated: "Questo file è incompleto o danneggiato. Copialo o esportalo di nuovo.",
       notAnExport: "Questo file non è un’esportazione di Sentiero.",
@@ -372,7 +373,7 @@ export const it: Strings = {
   },
   deleteAll: {
     title: "Elimina tutti i dati",
-    body: "Tutte le sessioni, le carte fissate e i promemoria saranno eliminati da questo telefono. Resta solo la lingua. L’operazione è definitiva.",
+    body: "Tutte le sessioni, le carte fissate e i promemoria saranno eliminati da questo dispositivo. Resta solo la lingua. L’operazione è definitiva.",
     word: "ELIMINA",
     action: "Elimina tutto",
     label: "Scrivi %{word} per confermare",
@@ -391,11 +392,11 @@ export const it: Strings = {
     discardTitle: "Scartare ciò che non è leggibile?",
     discardBody:
       "Le carte fissate, le impostazioni o la sessione in sospeso non leggibili saranno sostituite, così le nuove modifiche potranno essere salvate. Le sessioni completate non cambiano.",
-    discardAction: "Scarta i dati",
+    discardAction: "Scarta",
   },
   recovery: {
     title: "Qualcosa è andato storto",
-    body: "Non è stato possibile mostrare questa schermata. Le tue sessioni, anche quella in corso, sono ancora su questo telefono.",
+    body: "Non è stato possibile mostrare questa schermata. Le tue sessioni, anche quella in corso, sono ancora su questo dispositivo.",
     notFoundTitle: "Questa schermata non esiste",
     notFoundBody: "Il link non porta a nessuna schermata di Sentiero.",
   },

@@ -206,7 +206,7 @@ describe("turns", () => {
     await pressButton("Finish");
     await pressButton("Save");
     await pressButton("See it in History");
-    await pressDialogButton("It’s my phone");
+    await pressDialogButton("It’s my device");
     expect(getSessionTitles()).toEqual(["Family"]);
   });
 });
@@ -263,7 +263,7 @@ describe("the owner's privacy", () => {
   });
 
   test.each([
-    ["It’s my phone", "/"],
+    ["It’s my device", "/"],
     ["Stay here", "/session"],
   ])("Close shows the exit dialog, and the answer %s leads to %s", async (answer, expectedPathname) => {
     await openDraft(1, { names: COUPLE });
@@ -275,7 +275,7 @@ describe("the owner's privacy", () => {
   test("hardware Back on the participant list shows the exit dialog", async () => {
     await openDraft("participants", { names: COUPLE });
     await pressHardwareBack();
-    expect(getHeading("Hand the phone back")).toBeOnTheScreen();
+    expect(getHeading("Hand the device back")).toBeOnTheScreen();
   });
 
   test.each(["Go to Home", "See it in History"])(
@@ -284,7 +284,7 @@ describe("the owner's privacy", () => {
       await openDraft("board", { names: COUPLE });
       await pressButton("Save");
       await pressButton(name);
-      expect(getHeading("Hand the phone back")).toBeOnTheScreen();
+      expect(getHeading("Hand the device back")).toBeOnTheScreen();
       expect(screen).toHavePathname("/session");
     },
   );

@@ -144,7 +144,7 @@ describe("restore", () => {
     filePicker.file = { text: EXPORT_TEXT };
     filePicker.shouldFailRead = true;
     await pressButton("Choose a file");
-    expect(getAlert(/^The file or this phone’s storage couldn’t be read/)).toBeOnTheScreen();
+    expect(getAlert(/^The file or this device’s storage couldn’t be read/)).toBeOnTheScreen();
     expect(storage.writes).toEqual([]);
   });
 

@@ -37,5 +37,5 @@ test("in a collective session, Retry shows the exit dialog first", async () => {
   await openDraft(1, { names: ["Marta", "Luca"] });
   await triggerRenderError("Need help?");
   await pressButton("Retry");
-  expect(getHeading("Hand the phone back")).toBeOnTheScreen();
+  expect(getHeading("Hand the device back")).toBeOnTheScreen();
 });

@@ -103,7 +103,7 @@ function CardFace({ card, deckName }: CardFaceProps): ReactElement {
     );
   }
   return (
-    <View className="p-1">
+    <View className="grow p-1">
       <CardArtwork {...getArtwork(card.id)} height={ARTWORK_HEIGHTS[sizeClass]} />
       <AppText variant={hasCompactCardLabels ? "compactCardLabel" : "cardLabel"} className="px-[5px] pt-2">
         {card.label[language]}
@@ -112,7 +112,7 @@ function CardFace({ card, deckName }: CardFaceProps): ReactElement {
         {card.description[language]}
       </AppText>
       {deckName !== undefined && (
-        <AppText variant="caption" tone="muted" className="px-[5px] pb-1.5">
+        <AppText variant="caption" tone="muted" className="mt-auto px-[5px] pb-1.5">
           {deckName}
         </AppText>
       )}

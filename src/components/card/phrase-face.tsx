@@ -36,7 +36,7 @@ export const PhraseFace = memo(function PhraseFace({
   );
   return (
     <View
-      className={`min-h-24 grow justify-center gap-1 overflow-hidden rounded-field ${isCompact ? "px-2 py-6" : regularPadding}`}
+      className={`min-h-24 grow justify-center gap-1 overflow-hidden rounded-field ${isCompact ? "px-2.5 py-6" : regularPadding}`}
     >
       <GradientFill hue={hue} />
       <View className="absolute left-0 top-0">{stars}</View>

@@ -1,5 +1,6 @@
 import { BinocularsIcon } from "phosphor-react-native/src/icons/Binoculars";
 import { CactusIcon } from "phosphor-react-native/src/icons/Cactus";
+import { ChartBarIcon } from "phosphor-react-native/src/icons/ChartBar";
 import { ClockCounterClockwiseIcon } from "phosphor-react-native/src/icons/ClockCounterClockwise";
 import { CloudLightningIcon } from "phosphor-react-native/src/icons/CloudLightning";
 import { CloudRainIcon } from "phosphor-react-native/src/icons/CloudRain";
@@ -16,7 +17,6 @@ import { HeartBreakIcon } from "phosphor-react-native/src/icons/HeartBreak";
 import { LightningIcon } from "phosphor-react-native/src/icons/Lightning";
 import { MedalIcon } from "phosphor-react-native/src/icons/Medal";
 import { MoonStarsIcon } from "phosphor-react-native/src/icons/MoonStars";
-import { RulerIcon } from "phosphor-react-native/src/icons/Ruler";
 import { ScalesIcon } from "phosphor-react-native/src/icons/Scales";
 import { ShootingStarIcon } from "phosphor-react-native/src/icons/ShootingStar";
 import { SparkleIcon } from "phosphor-react-native/src/icons/Sparkle";
@@ -284,7 +284,7 @@ export const EMOTION_GROUPS: CardGroupDefinition[] = [
       },
       {
         id: "emotion-inadequacy",
-        getGlyph: () => RulerIcon,
+        getGlyph: () => ChartBarIcon,
         label: { en: "Inadequacy", es: "Inferioridad", it: "Inadeguatezza" },
         description: {
           en: "I ask a lot of myself and fear I’m not enough.",

@@ -18,8 +18,7 @@ export function DeleteSessionButton({ onDelete }: { onDelete: () => Promise<void
   }
 
   return (
-    <View className="w-full max-w-[400px] gap-2 self-center pt-4">
-      {deletion.hasFailed && <Notice message={t("board.deleteFailed")} />}
+    <View className="w-full max-w-[400px] gap-2 self-center pb-10 pt-4">
       <Button
         label={t("board.delete")}
         variant="dangerOutline"
@@ -27,6 +26,7 @@ export function DeleteSessionButton({ onDelete }: { onDelete: () => Promise<void
         isBusy={deletion.isRunning}
         onPress={() => setIsConfirming(true)}
       />
+      {deletion.hasFailed && <Notice message={t("board.deleteFailed")} />}
       {isConfirming && (
         <ConfirmDialog
           title={t("board.deleteTitle")}

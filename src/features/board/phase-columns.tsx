@@ -66,9 +66,9 @@ export function PhaseColumns(): ReactElement {
 /** Repeats the phase number, because on a long board the heading scrolls out of view. */
 function RowDivider({ step }: { step: Step }): ReactElement {
   return (
-    <View aria-hidden className="flex-row items-center gap-1.5">
+    <View aria-hidden className="flex-row items-center gap-1.5 pt-1.5">
       <View className="h-px flex-1 bg-surfaceSelected" />
-      <StepBadge step={step} size={20} />
+      <StepBadge step={step} size={20} isMuted />
       <View className="h-px flex-1 bg-surfaceSelected" />
     </View>
   );

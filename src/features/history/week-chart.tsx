@@ -14,6 +14,8 @@ import type { CompletedSession } from "@/domain/session";
 import { formatLocalDate } from "@/i18n/format";
 import { useTranslator } from "@/i18n/use-translator";
 
+import { WeekLabels } from "./week-labels";
+
 const CHART_HEIGHTS = { short: 170, regular: 170, tablet: 250 };
 /** The panel's borders, plus the 11 points by which the library pads the plot more on the left than on the right. */
 const CHART_INSET = 13;
@@ -89,14 +91,7 @@ export function WeekChart({ sessions }: { sessions: CompletedSession[] }): React
             }}
           />
         </View>
-        <View className="flex-row flex-wrap justify-between gap-x-3 px-4">
-          <AppText variant="small" tone="secondary">
-            {dates[0]}
-          </AppText>
-          <AppText variant="small" tone="secondary">
-            {t("progress.thisWeek")}
-          </AppText>
-        </View>
+        <WeekLabels dates={dates} />
       </View>
     </Panel>
   );

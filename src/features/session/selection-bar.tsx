@@ -17,6 +17,8 @@ import { type Step, STEP_BY_DECK } from "@/domain/steps";
 import { isBlank } from "@/domain/text";
 import { useTranslator } from "@/i18n/use-translator";
 
+const CUSTOM_PHRASE_LINE_COUNT = 2;
+
 interface SelectionBarProps {
   step: Step;
   selections: Selection[];
@@ -47,7 +49,7 @@ export function SelectionBar({ step, selections, onRemove }: SelectionBarProps):
           variant="caption"
           tone="secondary"
           className="shrink px-1"
-          numberOfLines={3}
+          numberOfLines={firstSelection.cardId === undefined ? CUSTOM_PHRASE_LINE_COUNT : undefined}
           maxFontSizeMultiplier={1.2}
         >
           {getSelectionLabel(firstSelection, translator)}

@@ -11,7 +11,7 @@ import { SplitFooter } from "@/components/screen/split-layout";
 import { useLayout } from "@/design-system/layout";
 import { getCurrentSelections } from "@/domain/selections";
 import type { Selection } from "@/domain/session";
-import { SITUATION_STEP, type Step, STEP_BY_DECK } from "@/domain/steps";
+import { SITUATION_STEP, type Step } from "@/domain/steps";
 import { canGoForward, getPositionKey } from "@/domain/turns";
 import { useTranslator } from "@/i18n/use-translator";
 import { useDraft } from "@/store/stores-provider";
@@ -74,14 +74,13 @@ const FooterContent = memo(function FooterContent({
   if (step === SITUATION_STEP) return <SplitFooter>{forwardButton}</SplitFooter>;
 
   const hasSelectionBar = !isKeyboardVisible;
-  const barWidthClass = step === STEP_BY_DECK.phrase ? "max-w-[720px]" : "max-w-[400px]";
   const isOneRow = isTablet && hasSelectionBar;
   return (
     <ScreenFooter width={isOneRow ? "wide" : "narrow"}>
       {notice && <Notice kind="information" message={t(`session.notices.${notice}`)} />}
       <View className={isOneRow ? "flex-row items-center justify-between gap-6" : "gap-2"}>
         {hasSelectionBar && (
-          <View className={isOneRow ? `flex-1 pt-1 ${barWidthClass}` : ""}>
+          <View className={isOneRow ? "flex-1 pt-1" : ""}>
             <SelectionBar step={step} selections={selections} onRemove={onRemove} />
           </View>
         )}

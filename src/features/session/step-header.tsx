@@ -8,7 +8,7 @@ import { IconButton } from "@/components/icon-button";
 import { ContentColumn } from "@/components/screen/content-column";
 import { useLayout } from "@/design-system/layout";
 import { hues, STEP_HUES } from "@/design-system/tokens";
-import { isCardStep, type Step } from "@/domain/steps";
+import { isCardStep, type Step, STEP_BY_DECK } from "@/domain/steps";
 import { HelpLink } from "@/features/crisis-support/help-link";
 import { useTranslator } from "@/i18n/use-translator";
 
@@ -33,7 +33,7 @@ export function StepHeader({ step, navigation }: StepHeaderProps): ReactElement 
   const isHidden = isKeyboardVisible && isShort && isCardStep(step);
   const phoneHelpClass = isCompact && !isLargeText ? "max-w-[92px]" : "shrink";
   const stepCounter = t("session.stepCounter", { step });
-  const phaseName = t(`phases.${step}`);
+  const phaseName = t(isCompact && step === STEP_BY_DECK.sensation ? "decks.sensation" : `phases.${step}`);
   useAnnouncement(`${stepCounter}: ${phaseName}`);
 
   const stepLabel = (

@@ -30,12 +30,7 @@ export const StepProgress = memo(function StepProgress({ step }: { step: Step })
         renderStepIndicator={({ position }) => {
           const shownStep = STEPS[position] ?? step;
           return (
-            <StepBadge
-              step={shownStep}
-              size={24}
-              isUpcoming={shownStep > step}
-              hasHalo={shownStep === step}
-            />
+            <StepBadge step={shownStep} size={24} isMuted={shownStep > step} hasHalo={shownStep === step} />
           );
         }}
       />

@@ -14,6 +14,9 @@ const RECAPS: Partial<Record<CardStep, { sourceStep: CardStep; messageKey: Strin
   6: { sourceStep: 5, messageKey: "session.needsRecap" },
 };
 
+/** The no-break space keeps the dot from starting a line. */
+const LABEL_SEPARATOR = "\u00A0· ";
+
 export function StepQuestion({ step }: { step: CardStep }): ReactElement {
   const translator = useTranslator();
   const recap = RECAPS[step];
@@ -22,7 +25,9 @@ export function StepQuestion({ step }: { step: CardStep }): ReactElement {
     const labels = getSelections(draft, recap.sourceStep, draft.currentParticipantId)
       .filter(({ cardId }) => !isSkipCardId(cardId))
       .map((selection) => getSelectionLabel(selection, translator));
-    return labels.length === 0 ? undefined : translator.t(recap.messageKey, { cards: labels.join(" · ") });
+    return labels.length === 0
+      ? undefined
+      : translator.t(recap.messageKey, { cards: labels.join(LABEL_SEPARATOR) });
   });
   return <ScreenTitle title={translator.t(`questions.${step}`)} body={recapText} isSmall />;
 }

@@ -10,6 +10,7 @@ import { useTranslator } from "@/i18n/use-translator";
 
 /** Seven 48-point touch targets and the panel around them. */
 const MIN_SINGLE_ROW_WIDTH = 346;
+const INSET = 10;
 
 interface WeekdayPickerProps {
   weekdays: number[];
@@ -22,6 +23,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   const { contentWidth, isLargeText } = useLayout();
   const regularColumnCount = contentWidth < MIN_SINGLE_ROW_WIDTH ? 4 : 7;
   const columnCount = isLargeText ? 3 : regularColumnCount;
+  const hasRoomForInset = columnCount < 7 || contentWidth >= MIN_SINGLE_ROW_WIDTH + 2 * INSET;
   const orderedWeekdays = Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
   return (
     <View
@@ -29,6 +31,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
       collapsable={false}
       aria-label={t("reminders.weekdays")}
       className="flex-row flex-wrap justify-center pt-1"
+      style={hasRoomForInset && { paddingHorizontal: INSET }}
     >
       {orderedWeekdays.map((weekday) => {
         const isChecked = weekdays.includes(weekday);
