@@ -34,7 +34,7 @@ export function Notice({ message, kind = "error", children }: NoticeProps): Reac
         </AppText>
       </View>
       {children && (
-        <View className={`flex-row justify-end gap-x-3 ${isTablet ? "" : "-mt-3 flex-wrap"}`}>
+        <View className={`flex-row justify-end gap-x-1 ${isTablet ? "" : "-mt-3 flex-wrap"}`}>
           {children}
         </View>
       )}

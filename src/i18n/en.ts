@@ -254,7 +254,7 @@ export const en = {
     all: "All",
     empty: "No sessions yet.",
     emptyBody: "The boards that you save will be here, and they stay on this device.",
-    emptyMode: "No sessions of this kind.",
+    emptyMode: "No sessions of this kind",
     noMatchTitle: "No sessions match",
     noMatchBody: "Search looks in titles and descriptions.",
     loading: "Loading earlier sessions…",
@@ -300,7 +300,7 @@ export const en = {
     problems: {
       permissionDenied:
         "Notifications are turned off for Sentiero. Allow them in system settings to get reminders.",
-      scheduleFailed: "The reminders couldn’t be scheduled. Please try again.",
+      scheduleFailed: "The reminders couldn’t be scheduled.",
       cancelFailed: "The reminders couldn’t be stopped yet. Sentiero will try again when you next open it.",
       noWeekday: "Choose at least one day.",
       readFailed: "Your reminders couldn’t be read, so they can’t be changed yet.",
@@ -316,6 +316,7 @@ export const en = {
     },
     missingOther:
       "Your unfinished session or your pinned cards couldn’t be read and are missing from the export.",
+    missingAdvice: "Export again before you delete any data.",
   },
   restore: {
     title: "Restore from an export",

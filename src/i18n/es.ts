@@ -260,7 +260,7 @@ export const es: Strings = {
     all: "Todas",
     empty: "Aún no hay sesiones.",
     emptyBody: "Aquí estarán los tableros que guardes, solo para ti.",
-    emptyMode: "No hay sesiones de este tipo.",
+    emptyMode: "No hay sesiones de este tipo",
     noMatchTitle: "Ninguna sesión coincide",
     noMatchBody: "Se busca en los títulos y las descripciones.",
     loading: "Cargando sesiones anteriores…",
@@ -306,7 +306,7 @@ export const es: Strings = {
     problems: {
       permissionDenied:
         "Las notificaciones de Sentiero están desactivadas. Permítelas en los ajustes del sistema para recibir recordatorios.",
-      scheduleFailed: "No se pudieron programar los recordatorios. Inténtalo de nuevo.",
+      scheduleFailed: "No se pudieron programar los recordatorios.",
       cancelFailed:
         "Los recordatorios siguen activos. Sentiero intentará detenerlos cuando vuelvas a abrir la app.",
       noWeekday: "Elige al menos un día.",
@@ -323,6 +323,7 @@ export const es: Strings = {
     },
     missingOther:
       "Tu sesión sin terminar o tus cartas fijadas no se pudieron leer y faltan en la exportación.",
+    missingAdvice: "Vuelve a exportar antes de borrar datos.",
   },
   restore: {
     title: "Restaurar desde un archivo",
@@ -395,7 +396,7 @@ export const es: Strings = {
     discardTitle: "¿Descartar lo que no se pudo leer?",
     discardBody:
       "Las cartas fijadas, los ajustes o la sesión sin terminar que no se pueden leer se reemplazarán para poder guardar nuevos cambios. Las sesiones completadas no cambian.",
-    discardAction: "Descartar",
+    discardAction: "Borrar datos",
   },
   recovery: {
     title: "Algo salió mal",

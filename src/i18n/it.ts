@@ -225,7 +225,7 @@ export const it: Strings = {
     title: "Porta con te questa frase",
     collectiveTitle: "C’è stato spazio per ogni voce",
     titleWithoutPhrase: "Questo momento era per te",
-    openHistory: "Vai alla cronologia",
+    openHistory: "Vai alla Cronologia",
   },
   share: {
     title: "Condividi immagine",
@@ -259,7 +259,7 @@ export const it: Strings = {
     all: "Tutte",
     empty: "Ancora nessuna sessione.",
     emptyBody: "Le bacheche che salvi saranno qui, solo per te.",
-    emptyMode: "Nessuna sessione di questo tipo.",
+    emptyMode: "Nessuna sessione di questo tipo",
     noMatchTitle: "Nessuna sessione trovata",
     noMatchBody: "La ricerca considera titoli e descrizioni.",
     loading: "Caricamento delle sessioni precedenti…",
@@ -305,7 +305,7 @@ export const it: Strings = {
     problems: {
       permissionDenied:
         "Le notifiche di Sentiero sono disattivate. Consentile nelle impostazioni di sistema per ricevere i promemoria.",
-      scheduleFailed: "Non è stato possibile programmare i promemoria. Riprova.",
+      scheduleFailed: "Non è stato possibile programmare i promemoria.",
       cancelFailed:
         "Non è stato ancora possibile fermare i promemoria. Sentiero ci riproverà alla prossima apertura.",
       noWeekday: "Scegli almeno un giorno.",
@@ -321,6 +321,7 @@ export const it: Strings = {
       other: "%{count} sessioni non sono leggibili e mancano nell’esportazione.",
     },
     missingOther: "La sessione in sospeso o le carte fissate non sono leggibili e mancano nell’esportazione.",
+    missingAdvice: "Esporta di nuovo prima di eliminare i dati.",
   },
   restore: {
     title: "Ripristina da un file",
@@ -392,7 +393,7 @@ export const it: Strings = {
     discardTitle: "Scartare ciò che non è leggibile?",
     discardBody:
       "Le carte fissate, le impostazioni o la sessione in sospeso non leggibili saranno sostituite, così le nuove modifiche potranno essere salvate. Le sessioni completate non cambiano.",
-    discardAction: "Scarta",
+    discardAction: "Scarta dati",
   },
   recovery: {
     title: "Qualcosa è andato storto",

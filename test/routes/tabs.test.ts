@@ -105,7 +105,7 @@ describe("History", () => {
   test("a mode without sessions says so", async () => {
     await openRoute("/history", { sessions: [buildSession()] });
     await pressRadio("Collective");
-    expect(getHeading("No sessions of this kind.")).toBeOnTheScreen();
+    expect(getHeading("No sessions of this kind")).toBeOnTheScreen();
   });
 
   test("Show all sessions clears a mode without sessions", async () => {

@@ -67,7 +67,7 @@ export function HistoryBrowser(): ReactElement {
     <ContentColumn width="wide" className="gap-3 pt-5">
       <ScreenTitle title={t("tabs.history")} />
       <ReadProblemNotice />
-      <View className={isTablet ? "flex-row items-center gap-4" : "gap-3"}>
+      <View className={isTablet ? "flex-row items-center justify-between gap-4" : "gap-3"}>
         <View className={isTablet ? "min-w-[260px]" : ""}>
           <SegmentedControl
             label={t("tabs.history")}

@@ -24,6 +24,7 @@ export function DataPanel(): ReactElement {
     exporting.hasFailed && t("export.failed"),
     unreadableSessionCount > 0 && t("export.missingSessions", { count: unreadableSessionCount }),
     hasUnreadableDraftOrPins && t("export.missingOther"),
+    (unreadableSessionCount > 0 || hasUnreadableDraftOrPins) && t("export.missingAdvice"),
   ]
     .filter(Boolean)
     .join(" ");

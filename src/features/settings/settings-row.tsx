@@ -57,11 +57,13 @@ export function SettingsRow({
             </AppText>
           )}
         </View>
-        {isBusy ? (
-          <ActivityIndicator color={colors.primary} aria-hidden />
-        ) : (
-          <Icon name={chevron} size={18} color={colors.textMuted} />
-        )}
+        <View className="w-5 items-center">
+          {isBusy ? (
+            <ActivityIndicator color={colors.primary} aria-hidden />
+          ) : (
+            <Icon name={chevron} size={18} color={colors.textMuted} />
+          )}
+        </View>{" "}
       </View>
     </Touchable>
   );

@@ -48,7 +48,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             onPress={() => onChange(toggledWeekdays)}
           >
             <View
-              className={`m-0.5 min-h-11 min-w-11 items-center justify-center rounded-pill ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
+              className={`items-center justify-center rounded-pill ${hasRoomForInset ? "m-0.5 min-h-11" : "mx-[5px] my-1 min-h-10"} ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
             >
               <AppText variant="caption" tone={isChecked ? "onPrimary" : "secondary"}>
                 {formatWeekday(weekday, "short", language)}
