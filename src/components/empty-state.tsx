@@ -37,7 +37,7 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
       <AppText tone="secondary" className="text-center">
         {body}
       </AppText>
-      {children && <View className="mt-3 min-w-[200px] max-w-full">{children}</View>}
+      {children && <View className="mt-3 w-[260px] max-w-full">{children}</View>}
     </View>
   );
 }

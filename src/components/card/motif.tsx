@@ -10,7 +10,7 @@ const MOTIF_PATH_BUILDERS: Record<Deck, (variation: number) => string[]> = {
   sensation: (variation) => [38, 54, 72].map((radius) => getCirclePath(80, 80, radius + variation * 9)),
   emotion: (variation) => [0, 30].map((offset) => getPetalsPath(offset + variation * 60)),
   need: (variation) => {
-    const sunPath = getCirclePath(variation < 0.5 ? 18 + variation * 30 : 112 + variation * 30, 58, 11);
+    const sunPath = getCirclePath(variation < 0.5 ? 18 + variation * 30 : 112 + variation * 30, 66, 9);
     return [
       getCirclePath(variation * 50, 206, 112),
       getCirclePath(120 + variation * 40, 218, 112),

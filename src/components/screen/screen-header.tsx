@@ -18,23 +18,24 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslator();
-  const { isLargeText } = useLayout();
+  const { isCompact, isLargeText } = useLayout();
   const navigateBack = useNavigateBack();
   return (
-    <ContentColumn
-      width="wide"
-      className={`flex-row gap-x-2 py-2 ${isLargeText && children ? "items-start" : "items-center"}`}
-    >
-      <IconButton label={t("common.back")} icon="chevron-back" onPress={onBack ?? navigateBack} />
-      {title !== undefined && (
-        <AppText role="heading" variant="bodyStrong" className="shrink">
-          {title}
-        </AppText>
-      )}
+    <ContentColumn width="wide">
       <View
-        className={`flex-1 flex-row items-center justify-end gap-x-1.5 ${isLargeText ? "flex-wrap-reverse" : ""}`}
+        className={`flex-row gap-x-2 py-2 ${isCompact ? "-mx-2" : "mx-0"} ${isLargeText && children ? "items-start" : "items-center"}`}
       >
-        {children}
+        <IconButton label={t("common.back")} icon="chevron-back" onPress={onBack ?? navigateBack} />
+        {title !== undefined && (
+          <AppText role="heading" variant="bodyStrong" className="shrink">
+            {title}
+          </AppText>
+        )}
+        <View
+          className={`flex-1 flex-row items-center justify-end gap-x-1.5 ${isLargeText ? "flex-wrap-reverse" : ""}`}
+        >
+          {children}
+        </View>
       </View>
     </ContentColumn>
   );

@@ -93,7 +93,9 @@ const ParticipantCell = memo(function ParticipantCell({
       onLayout={({ nativeEvent }) => onHeight(participant.id, step, nativeEvent.layout.height)}
     >
       {session.mode === "collective" && (
-        <ParticipantTag participant={participant} participants={session.participants} />
+        <View className="pl-[3px]">
+          <ParticipantTag participant={participant} participants={session.participants} />
+        </View>
       )}
       {selections.map((selection) =>
         step === STEP_BY_DECK.phrase ? (

@@ -38,7 +38,7 @@ export function DataPanel(): ReactElement {
         onPress={exporting.run}
       />
       {problemMessage !== "" && (
-        <View className="px-2">
+        <View className="px-3">
           <Notice message={problemMessage} />
         </View>
       )}

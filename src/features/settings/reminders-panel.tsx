@@ -32,7 +32,7 @@ export function RemindersPanel(): ReactElement {
         onChange={(isOn) => void reminders.update({ enabled: isOn })}
       />
       {problem !== null && (
-        <View className="px-2 pb-1">
+        <View className="px-3 pb-1">
           <ReminderProblemNotice problem={problem} />
         </View>
       )}

@@ -10,7 +10,7 @@ import { useTranslator } from "@/i18n/use-translator";
 
 /** Seven 48-point touch targets and the panel around them. */
 const MIN_SINGLE_ROW_WIDTH = 346;
-const INSET = 10;
+const INSET = 8;
 
 interface WeekdayPickerProps {
   weekdays: number[];
@@ -48,7 +48,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             onPress={() => onChange(toggledWeekdays)}
           >
             <View
-              className={`items-center justify-center rounded-pill ${hasRoomForInset ? "m-0.5 min-h-11" : "mx-[5px] my-1 min-h-10"} ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
+              className={`items-center justify-center rounded-pill ${hasRoomForInset ? "m-1 min-h-10" : "mx-[5px] my-1 min-h-10"} ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
             >
               <AppText variant="caption" tone={isChecked ? "onPrimary" : "secondary"}>
                 {formatWeekday(weekday, "short", language)}
