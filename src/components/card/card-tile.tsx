@@ -49,8 +49,6 @@ export const CardTile = memo(function CardTile({
     deckName && `${deckName}.`,
     isPinned && t("cards.pinnedState"),
   ];
-  const idleClasses =
-    card.deck === "phrase" ? "border-transparent bg-transparent" : "border-border bg-surface";
   return (
     <CardPressable
       role={role}
@@ -60,7 +58,7 @@ export const CardTile = memo(function CardTile({
       onPress={() => onPress(card)}
     >
       <View
-        className={`grow rounded-card border-2 ${isSelected ? "border-text bg-surfaceSelected" : idleClasses}`}
+        className={`grow rounded-card border-2 ${isSelected ? "border-text bg-surfaceSelected" : "border-border bg-surface"}`}
       >
         <PinnableFace card={card} deckName={deckName} onLongPress={pinAction.run} />
         {isPinned && <StateIcon icon="bookmark" color={hues.gold.light} className="left-2.5" />}
@@ -97,7 +95,7 @@ function CardFace({ card, deckName }: CardFaceProps): ReactElement {
   const { hasCompactCardLabels, sizeClass } = useLayout();
   if (card.deck === "phrase") {
     return (
-      <View className="grow p-0.5">
+      <View className="grow p-1">
         <PhraseFace cardId={card.id} text={card.label[language]} description={card.description[language]} />
       </View>
     );

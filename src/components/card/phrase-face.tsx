@@ -28,7 +28,7 @@ export const PhraseFace = memo(function PhraseFace({
   const { isLargeText } = useLayout();
   const { hue, order } = getArtwork(cardId);
   // The pin icon covers the large star completely and clears the small one.
-  const starsPath = getStarPath(19, 18, 7 + (order % 3)) + getStarPath(42 + (order % 4) * 4, 8, 3.5);
+  const starsPath = getStarPath(17, 17, 7 + (order % 3)) + getStarPath(42 + (order % 4) * 4, 8, 3.5);
   const regularPadding = isLargeText ? "px-3 py-8" : "px-10 py-5";
   const stars = (
     <Svg aria-hidden width={60} height={28}>
