@@ -9,13 +9,13 @@ import { ParticipantList } from "@/features/session/participant-list";
 import { SaveConfirmation } from "@/features/session/save-confirmation";
 import { StepScreen } from "@/features/session/step-screen";
 import { useSessionNavigation } from "@/features/session/use-session-navigation";
-import { useDraft, useHasDraft, useStores } from "@/store/stores-provider";
+import { useDraft, useStores } from "@/store/stores-provider";
 
 /** The draft alone decides what this route shows, so no link or gesture can open a step out of order. */
 export default function SessionScreen(): ReactElement {
   const { history } = useStores();
-  const hasDraft = useHasDraft();
   const screen = useDraft((draft) => draft.screen);
+  const hasDraft = screen !== undefined;
   const [savedSession, setSavedSession] = useState<CompletedSession>();
   const navigation = useSessionNavigation(savedSession);
   // Reading history in the background would compete with card taps.

@@ -1,6 +1,4 @@
-import type { AppDriver } from "../support/app-driver";
-
-import { type ScreenState, searchWithoutMatch } from "./screen-state";
+import { type ScreenState, searchWithoutMatch, showPinnedCards } from "./screen-state";
 
 export const CARD_STATES: ScreenState[] = [
   { name: "cards", sample: "typical", path: "/cards", expectedElement: "decks.feeling" },
@@ -47,7 +45,3 @@ export const CARD_STATES: ScreenState[] = [
     expectedElement: "cards.unpin",
   },
 ];
-
-function showPinnedCards(app: AppDriver): Promise<void> {
-  return app.getControl("radio", "cards.pinned").tap();
-}

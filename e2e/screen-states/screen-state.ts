@@ -37,3 +37,11 @@ export const SAMPLE_IDS = {
   individual: "00000000-0000-4000-8000-000000000000",
   collective: "00000001-0000-4000-8000-000000000000",
 };
+
+export async function showPinnedCards(app: AppDriver): Promise<void> {
+  // Only a small phone has this button, behind which its chips are collapsed.
+  const filterButton = app.getButton("cards.filter");
+  await app.waitUntilIdle();
+  if (await filterButton.isVisible()) await filterButton.tap();
+  await app.getControl("radio", "cards.pinned").tap();
+}

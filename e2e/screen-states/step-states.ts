@@ -2,7 +2,7 @@ import { CARD_STEPS, DECK_BY_STEP } from "@/domain/steps";
 
 import type { AppDriver } from "../support/app-driver";
 
-import { type ScreenState, searchWithoutMatch } from "./screen-state";
+import { type ScreenState, searchWithoutMatch, showPinnedCards } from "./screen-state";
 
 const SETUP_STATES: ScreenState[] = [
   { name: "mode-choice", sample: "empty", expectedElement: "modeChoice.title" },
@@ -159,12 +159,4 @@ async function tapUnselectedCard(app: AppDriver): Promise<void> {
     .and(app.page.getByRole("checkbox", { checked: false }))
     .first()
     .tap();
-}
-
-async function showPinnedCards(app: AppDriver): Promise<void> {
-  // Only a small phone has this button, behind which its chips are collapsed.
-  const filterButton = app.getButton("cards.filter");
-  await app.waitUntilIdle();
-  if (await filterButton.isVisible()) await filterButton.tap();
-  await app.getControl("radio", "cards.pinned").tap();
 }

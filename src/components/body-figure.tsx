@@ -13,19 +13,21 @@ const HALF_BODY_PATH =
 
 type FigureCircle = [x: number, y: number, radius: number];
 
+const HAND_CIRCLES = mirrorCircle(14, 118, 14);
+
 /** The groups of the sensation deck. The whole body is highlighted as an outline instead. */
 const REGION_CIRCLES: Record<string, FigureCircle[]> = {
   head: [[50, 18, 18]],
   throat: [[50, 38, 13]],
   chest: [[50, 62, 23]],
   belly: [[50, 97, 22]],
-  limbs: [...mirrorCircle(14, 118, 14), ...mirrorCircle(40, 166, 15)],
+  limbs: [...HAND_CIRCLES, ...mirrorCircle(40, 166, 15)],
 };
 
 const HIGHLIGHT_CIRCLES: Record<string, FigureCircle[]> = {
   ...REGION_CIRCLES,
   shoulders: mirrorCircle(31, 50, 15),
-  hands: mirrorCircle(14, 118, 14),
+  hands: HAND_CIRCLES,
   legs: mirrorCircle(40, 166, 17),
   feet: mirrorCircle(40, 207, 13),
 };

@@ -19,11 +19,11 @@ export function ReadProblemNotice(): ReactElement | null {
   const canDiscard = useSomeDocumentMatches(({ readProblem }) => readProblem === "failed");
   const dismissedSessionCount = useStore(stores.dismissedSessionCount);
   // Any other problem blocks saving or hides all history, so its dismissal applies to this screen only.
-  const [isDismissedHere, setIsDismissedHere] = useState(false);
+  const [isDismissedLocally, setIsDismissedLocally] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const message = [
-    (hasDocumentProblem || hasKeyListFailed) && !isDismissedHere && t("storage.readProblem"),
+    (hasDocumentProblem || hasKeyListFailed) && !isDismissedLocally && t("storage.readProblem"),
     unreadableCount > dismissedSessionCount && t("storage.unreadableSessions", { count: unreadableCount }),
   ]
     .filter(Boolean)
@@ -31,7 +31,7 @@ export function ReadProblemNotice(): ReactElement | null {
   if (message === "") return null;
 
   function dismissMessage(): void {
-    setIsDismissedHere(hasDocumentProblem || hasKeyListFailed);
+    setIsDismissedLocally(hasDocumentProblem || hasKeyListFailed);
     stores.dismissedSessionCount.setState(unreadableCount);
   }
 

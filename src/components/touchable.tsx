@@ -24,7 +24,6 @@ export function Touchable({
   radius = cornerRadii.pill,
   isDisabled = false,
   style,
-  onPress,
   ...props
 }: TouchableProps): ReactElement {
   return (
@@ -36,7 +35,6 @@ export function Touchable({
       rippleColor={colors.pressed}
       underlayColor={colors.pressed}
       style={[{ borderRadius: radius }, style]}
-      onPress={onPress}
       {...props}
     />
   );

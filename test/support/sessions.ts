@@ -106,3 +106,11 @@ export function buildDailySessions(count: number): CompletedSession[] {
     buildSession({ localDate: new Date(Date.UTC(2027, 0, 8 - ageInDays)).toISOString().slice(0, 10) }),
   );
 }
+
+/** Out of order, over two years and in both modes. */
+export const MIXED_SESSIONS = [
+  buildSession({ title: "Last year", localDate: "2026-12-31" }),
+  buildSession({ title: "Today", localDate: "2027-03-10", description: "Café with Inés" }),
+  buildSession({ title: "Sunday", localDate: "2027-03-07", names: ["Marta", "Luca"] }),
+  buildSession({ title: "Yesterday", localDate: "2027-03-09" }),
+];

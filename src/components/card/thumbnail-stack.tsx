@@ -10,7 +10,7 @@ interface ThumbnailStackProps {
   overlap: number;
 }
 
-/** Decorative thumbnails, spread at alternating angles. */
+/** Decorative thumbnails, each rotated in proportion to its distance from the centre. */
 export function ThumbnailStack({ cardIds, size, overlap }: ThumbnailStackProps): ReactElement {
   return (
     <View aria-hidden className="flex-row justify-center">

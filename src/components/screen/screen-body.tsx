@@ -11,7 +11,7 @@ export const CONTENT_BOTTOM_PADDING = 64;
 /** Room for a field's label and its error message. */
 const INPUT_MARGINS = { above: 40, below: 32 };
 
-interface ScreenBodyProps {
+export interface ScreenBodyProps {
   /** Fixed above the content; with large text it scrolls away with it. */
   header?: ReactNode;
   width?: ContentWidth;

@@ -3,15 +3,12 @@ import { View } from "react-native";
 
 import { PANE_GAP, SIDE_PANE_WIDTH, useLayout } from "@/design-system/layout";
 
-import { ScreenBody } from "./screen-body";
+import { ScreenBody, type ScreenBodyProps } from "./screen-body";
 import { ScreenFooter } from "./screen-footer";
 
-interface SplitBodyProps {
-  header?: ReactNode;
+interface SplitBodyProps extends Omit<ScreenBodyProps, "width"> {
   /** Beside `children` on a wide screen, and above them on any other. */
   side?: ReactNode;
-  isCentered?: boolean;
-  children: ReactNode;
 }
 
 export function SplitBody({ header, side, isCentered = false, children }: SplitBodyProps): ReactElement {

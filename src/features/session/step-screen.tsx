@@ -22,6 +22,11 @@ import type { SessionNavigation } from "./use-session-navigation";
 const STEP_ENTERING = FadeIn.duration(FADE_DURATION_MS);
 const STEP_EXITING = FadeOut.duration(FADE_DURATION_MS);
 
+const CONFIRMATION_KEYS = {
+  remove: { title: "session.removeTextTitle", action: "common.remove" },
+  replace: { title: "session.replaceTextTitle", action: "common.replace" },
+} as const;
+
 export function StepScreen({ navigation }: { navigation: SessionNavigation }): ReactElement {
   const { t } = useTranslator();
   const { hasScrollingHeader } = useLayout();
@@ -64,13 +69,11 @@ export function StepScreen({ navigation }: { navigation: SessionNavigation }): R
       />
       {removalConfirmation && (
         <ConfirmDialog
-          title={t(
-            removalConfirmation.kind === "remove" ? "session.removeTextTitle" : "session.replaceTextTitle",
-          )}
+          title={t(CONFIRMATION_KEYS[removalConfirmation.kind].title)}
           body={t("session.removeTextBody")}
           actions={[
             {
-              label: t(removalConfirmation.kind === "remove" ? "common.remove" : "common.replace"),
+              label: t(CONFIRMATION_KEYS[removalConfirmation.kind].action),
               variant: "danger",
               onPress: removalConfirmation.onConfirm,
             },

@@ -23,7 +23,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   const { contentWidth, isLargeText } = useLayout();
   const regularColumnCount = contentWidth < MIN_SINGLE_ROW_WIDTH ? 4 : 7;
   const columnCount = isLargeText ? 3 : regularColumnCount;
-  const hasRoomForInset = columnCount < 7 || contentWidth >= MIN_SINGLE_ROW_WIDTH + 2 * INSET;
+  const canFitInset = columnCount < 7 || contentWidth >= MIN_SINGLE_ROW_WIDTH + 2 * INSET;
   const orderedWeekdays = Array.from({ length: 7 }, (_, index) => ((firstWeekday - 1 + index) % 7) + 1);
   return (
     <View
@@ -31,7 +31,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
       collapsable={false}
       aria-label={t("reminders.weekdays")}
       className="flex-row flex-wrap justify-center pt-1"
-      style={hasRoomForInset && { paddingHorizontal: INSET }}
+      style={canFitInset && { paddingHorizontal: INSET }}
     >
       {orderedWeekdays.map((weekday) => {
         const isChecked = weekdays.includes(weekday);
@@ -48,7 +48,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
             onPress={() => onChange(toggledWeekdays)}
           >
             <View
-              className={`items-center justify-center rounded-pill ${hasRoomForInset ? "m-1 min-h-10" : "mx-[5px] my-1 min-h-10"} ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
+              className={`items-center justify-center rounded-pill ${canFitInset ? "m-1 min-h-10" : "mx-[5px] my-1 min-h-10"} ${isChecked ? "bg-primary" : "bg-surfaceRaised"}`}
             >
               <AppText variant="caption" tone={isChecked ? "onPrimary" : "secondary"}>
                 {formatWeekday(weekday, "short", language)}

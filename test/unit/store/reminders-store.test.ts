@@ -27,6 +27,13 @@ function getStatus() {
   };
 }
 
+async function changeWeekdaysAfterFailedRead() {
+  stores.services.storage.failReads((key) => key === "reminders");
+  stores = await launchStores(stores.services);
+  await stores.reminders.update({ weekdays: [3] });
+  stores.services.storage.clearFailures();
+}
+
 describe("turning reminders on", () => {
   test("schedules Monday 09:00 by default", async () => {
     await stores.reminders.update({ enabled: true });
@@ -163,19 +170,13 @@ describe("with reminders on", () => {
   });
 
   test("a change after a failed read does not replace the stored settings", async () => {
-    stores.services.storage.failReads((key) => key === "reminders");
-    stores = await launchStores(stores.services);
-    await stores.reminders.update({ weekdays: [3] });
-    stores.services.storage.clearFailures();
+    await changeWeekdaysAfterFailedRead();
     await retryAllReads(stores);
     expect(getStatus()).toEqual({ enabled: true, problem: null, scheduled: ["1 09:00", "4 09:00"] });
   });
 
   test("a successful retry stops reporting the failed read", async () => {
-    stores.services.storage.failReads((key) => key === "reminders");
-    stores = await launchStores(stores.services);
-    await stores.reminders.update({ weekdays: [3] });
-    stores.services.storage.clearFailures();
+    await changeWeekdaysAfterFailedRead();
     await stores.reminders.retry();
     expect(stores.reminders.problem.getState()).toBeNull();
   });
