@@ -80,6 +80,11 @@ module.exports = defineConfig(
           selector: "BinaryExpression[left.object.name='Platform'][right.value='web']",
           message: "Browser behaviour belongs in the stand-ins under dev/.",
         },
+        {
+          selector:
+            "JSXElement[openingElement.name.name!='AppText'] > :matches(JSXText[value=/\\S|^ +$/], JSXExpressionContainer[expression.type='Literal'])",
+          message: "React Native renders a string, even a space, only inside a Text component.",
+        },
       ],
     },
   },

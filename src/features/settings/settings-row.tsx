@@ -63,7 +63,7 @@ export function SettingsRow({
           ) : (
             <Icon name={chevron} size={18} color={colors.textMuted} />
           )}
-        </View>{" "}
+        </View>
       </View>
     </Touchable>
   );
